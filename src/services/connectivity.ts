@@ -1,0 +1,6 @@
+export type Connectivity = {
+  /** An unknown state counts as online. */
+  isOnline: () => boolean
+  /** Returns the unsubscribe function. */
+  subscribe: (listener: () => void) => () => void
+}

@@ -1,0 +1,6 @@
+export type LifecycleEvent = 'foreground' | 'background'
+
+export type Lifecycle = {
+  /** Returns the unsubscribe function. */
+  subscribe: (event: LifecycleEvent, listener: () => void) => () => void
+}
