@@ -1,0 +1,12 @@
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+    android:description="@string/status_widget_description"
+    android:initialKeyguardLayout="@layout/rn_widget"
+    android:initialLayout="@layout/rn_widget"
+    android:minWidth="130dp"
+    android:minHeight="130dp"
+    android:previewImage="@drawable/status_widget_preview"
+    android:resizeMode="horizontal|vertical"
+    android:targetCellWidth="2"
+    android:targetCellHeight="2"
+    android:updatePeriodMillis="0"
+    android:widgetCategory="home_screen|keyguard" />
