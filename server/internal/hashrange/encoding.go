@@ -1,0 +1,37 @@
+package hashrange
+
+import (
+	"encoding/binary"
+	"errors"
+	"math"
+)
+
+var errCorruptEncoding = errors.New("encoded range is corrupt")
+
+// Encode returns the storage format of entries: for each, the 18 suffix bytes and then the
+// count as an unsigned varint. Changing this format requires a migration.
+func Encode(entries []Entry) []byte {
+	const typicalCountSize = 2
+	encoded := make([]byte, 0, len(entries)*(suffixSize+typicalCountSize))
+	for _, entry := range entries {
+		encoded = append(encoded, entry.Suffix[:]...)
+		encoded = binary.AppendUvarint(encoded, uint64(entry.Count))
+	}
+	return encoded
+}
+
+// AppendDecoded decodes the output of Encode and appends it to entries.
+func AppendDecoded(entries []Entry, encoded []byte) ([]Entry, error) {
+	for len(encoded) > suffixSize {
+		count, countSize := binary.Uvarint(encoded[suffixSize:])
+		if countSize <= 0 || count > math.MaxUint32 {
+			return nil, errCorruptEncoding
+		}
+		entries = append(entries, Entry{Suffix: Suffix(encoded), Count: uint32(count)})
+		encoded = encoded[suffixSize+countSize:]
+	}
+	if len(encoded) > 0 {
+		return nil, errCorruptEncoding
+	}
+	return entries, nil
+}

@@ -1,0 +1,78 @@
+package hashrange
+
+import (
+	"bytes"
+	"encoding/hex"
+	"errors"
+	"fmt"
+	"regexp"
+	"strconv"
+	"unicode/utf8"
+)
+
+const (
+	hashLength     = PrefixLength + suffixLength
+	ntlmHashLength = 32
+)
+
+var (
+	errNotText        = errors.New("content is not UTF-8 text; extract an archive or convert UTF-16 first")
+	errNoSeparator    = errors.New("expected HASH:COUNT, got a line without a colon")
+	errNotHexadecimal = errors.New("hash contains a character that is not a hexadecimal digit")
+	errInvalidCount   = errors.New("count must be an integer between 0 and 4294967295, followed by LF or CRLF")
+
+	// The public range API has sent counts with thousands separators, such as 2,203.
+	groupedCountPattern = regexp.MustCompile(`^\d{1,3}(,\d{3})+$`)
+)
+
+// parseLine parses HASH:COUNT, where HASH has digitCount digits: hashLength or suffixLength.
+// With suffixLength, the returned prefix is 0.
+func parseLine(line []byte, digitCount int) (Prefix, Entry, error) {
+	hashDigits, countDigits, hasSeparator := bytes.Cut(line, []byte(":"))
+	if !hasSeparator || len(hashDigits) != digitCount {
+		return 0, Entry{}, describeLayoutError(line, digitCount)
+	}
+	prefix, suffix, err := parseHash(hashDigits)
+	if err != nil {
+		return 0, Entry{}, err
+	}
+	count, err := parseCount(bytes.TrimSpace(countDigits))
+	return prefix, Entry{Suffix: suffix, Count: count}, err
+}
+
+func describeLayoutError(line []byte, expectedLength int) error {
+	switch actualLength := bytes.IndexByte(line, ':'); {
+	case !utf8.Valid(line) || bytes.IndexByte(line, 0) >= 0:
+		return errNotText
+	case actualLength < 0:
+		return errNoSeparator
+	case actualLength == ntlmHashLength || actualLength == ntlmHashLength-PrefixLength:
+		return fmt.Errorf("expected %d SHA-1 digits, got %d: NTLM hashes are not supported", expectedLength, actualLength)
+	case actualLength == suffixLength:
+		return fmt.Errorf("expected %d SHA-1 digits, got %d: this is a range file, so import its directory", expectedLength, actualLength)
+	default:
+		return fmt.Errorf("expected %d SHA-1 digits before the colon, got %d characters", expectedLength, actualLength)
+	}
+}
+
+// parseHash left-pads digits with zeros to the length of a SHA-1 hash.
+func parseHash(digits []byte) (Prefix, Suffix, error) {
+	paddedDigits := [hashLength]byte{'0', '0', '0', '0', '0'}
+	copy(paddedDigits[hashLength-len(digits):], digits)
+	var hash [hashLength / 2]byte
+	if _, err := hex.Decode(hash[:], paddedDigits[:]); err != nil {
+		return 0, Suffix{}, errNotHexadecimal
+	}
+	return NewPrefix(hash[:]), NewSuffix(hash[:]), nil
+}
+
+func parseCount(digits []byte) (uint32, error) {
+	if bytes.IndexByte(digits, ',') >= 0 && groupedCountPattern.Match(digits) {
+		digits = bytes.ReplaceAll(digits, []byte(","), nil)
+	}
+	count, err := strconv.ParseUint(string(digits), 10, 32)
+	if err != nil {
+		return 0, errInvalidCount
+	}
+	return uint32(count), nil
+}
