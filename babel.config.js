@@ -1,3 +1,5 @@
+const path = require('node:path')
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
@@ -6,5 +8,15 @@ module.exports = {
     '@babel/plugin-transform-class-static-block',
     // The worklets plugin must be last.
     'react-native-worklets/plugin'
+  ],
+  overrides: [
+    {
+      // Only the two phone entry points may read the build's environment.
+      test: (filename) =>
+        ['index.js', 'dev/index.js'].some(
+          (entryPoint) => filename === path.join(__dirname, entryPoint)
+        ),
+      plugins: ['transform-inline-environment-variables']
+    }
   ]
 }
