@@ -32,7 +32,7 @@ func newImportCommand() *cobra.Command {
 
 func runImport(command invocation) error {
 	store := corpus.NewStore(command.db)
-	reporter := newProgressReporter(command.ErrOrStderr())
+	reporter := &progressReporter{output: command.ErrOrStderr()}
 	result, importErr := importer.ImportPath(command.Context(), store, command.arguments[0], reporter)
 	if errors.Is(importErr, context.Canceled) {
 		importErr = errImportInterrupted

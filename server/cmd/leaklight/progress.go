@@ -10,8 +10,7 @@ const progressInterval = 2 * time.Second
 
 // progressReporter prints whole lines, which suit both a terminal and a job's log.
 type progressReporter struct {
-	output  io.Writer
-	getTime func() time.Time
+	output io.Writer
 
 	mutex           sync.Mutex
 	startTime       time.Time
@@ -19,14 +18,10 @@ type progressReporter struct {
 	lastPrintTime   time.Time
 }
 
-func newProgressReporter(output io.Writer) *progressReporter {
-	return &progressReporter{output: output, getTime: time.Now}
-}
-
 func (r *progressReporter) ReportProgress(rangeCount, totalRangeCount int) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
-	now := r.getTime()
+	now := time.Now()
 	if r.startTime.IsZero() {
 		r.startTime, r.lastPrintTime, r.startRangeCount = now, now, rangeCount
 	}

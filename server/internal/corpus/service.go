@@ -82,16 +82,19 @@ func (s *Service) fetchMissingRange(ctx context.Context, prefix hashrange.Prefix
 
 // startRevalidation does nothing at the concurrency limit. A later request starts it again.
 func (s *Service) startRevalidation(ctx context.Context, stale Range) {
-	s.revalidations.TryGo(func() error {
-		if _, isRunning := s.revalidatingPrefixes.LoadOrStore(stale.Prefix, true); isRunning {
-			return nil
-		}
+	if _, isRunning := s.revalidatingPrefixes.LoadOrStore(stale.Prefix, true); isRunning {
+		return
+	}
+	isStarted := s.revalidations.TryGo(func() error {
 		defer s.revalidatingPrefixes.Delete(stale.Prefix)
 		if err := s.revalidateRange(ctx, stale); err != nil {
 			s.logger.Warn("range revalidation failed", "error", err)
 		}
 		return nil
 	})
+	if !isStarted {
+		s.revalidatingPrefixes.Delete(stale.Prefix)
+	}
 }
 
 func (s *Service) revalidateRange(ctx context.Context, stale Range) error {

@@ -5,6 +5,7 @@ import (
 	"context"
 	"database/sql"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -15,8 +16,8 @@ import (
 )
 
 const (
-	// MaxConnectionCount bounds the connection pool of one process.
-	MaxConnectionCount = 16
+	// maxConnectionCount bounds the connection pool of one process.
+	maxConnectionCount = 16
 
 	connectTimeout        = 5 * time.Second
 	maxConnectionIdleTime = 5 * time.Minute
@@ -35,14 +36,16 @@ func Connect(ctx context.Context, databaseURL string) (*DB, error) {
 		return nil, fmt.Errorf("DATABASE_URL is invalid: %w", err)
 	}
 	pool := stdlib.OpenDB(*connectionConfig)
-	pool.SetMaxOpenConns(MaxConnectionCount)
-	pool.SetMaxIdleConns(MaxConnectionCount)
+	pool.SetMaxOpenConns(maxConnectionCount)
+	pool.SetMaxIdleConns(maxConnectionCount)
 	pool.SetConnMaxIdleTime(maxConnectionIdleTime)
 
 	db := &DB{pool: pool}
 	if err := db.Ping(ctx); err != nil {
 		pool.Close()
-		return nil, fmt.Errorf("cannot connect to PostgreSQL; start it or correct DATABASE_URL: %w", err)
+		// pgx reports each connection attempt on its own line, and the last one has the final cause.
+		attempts := strings.Split(err.Error(), "\n\t")
+		return nil, fmt.Errorf("cannot connect to PostgreSQL; start it or correct DATABASE_URL: %s", attempts[len(attempts)-1])
 	}
 	db.DB, err = gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		// The query log would contain prefixes.

@@ -20,18 +20,19 @@ func Encode(entries []Entry) []byte {
 	return encoded
 }
 
-// AppendDecoded decodes the output of Encode and appends it to entries.
+// AppendDecoded decodes the output of Encode and appends it to entries. No range is empty, so
+// empty input is an error.
 func AppendDecoded(entries []Entry, encoded []byte) ([]Entry, error) {
 	for len(encoded) > suffixSize {
 		count, countSize := binary.Uvarint(encoded[suffixSize:])
 		if countSize <= 0 || count > math.MaxUint32 {
-			return nil, errCorruptEncoding
+			break
 		}
 		entries = append(entries, Entry{Suffix: Suffix(encoded), Count: uint32(count)})
 		encoded = encoded[suffixSize+countSize:]
+		if len(encoded) == 0 {
+			return entries, nil
+		}
 	}
-	if len(encoded) > 0 {
-		return nil, errCorruptEncoding
-	}
-	return entries, nil
+	return nil, errCorruptEncoding
 }
