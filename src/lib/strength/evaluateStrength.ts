@@ -1,0 +1,34 @@
+import { analyzePassword } from './analyzePassword'
+import { STRENGTH_RULES } from './strengthRules'
+import { computeStrengthScore } from './strengthScore'
+
+export type StrengthCheck = { label: string; passed: boolean }
+
+export type StrengthResult = {
+  score: number
+  /** Failed checks come first. */
+  checks: StrengthCheck[]
+  advice: string
+}
+
+export function evaluateStrength(password: string): StrengthResult {
+  const analysis = analyzePassword(password)
+  const violatedRules = STRENGTH_RULES.filter((rule) =>
+    rule.isViolated(analysis)
+  )
+  const passedLabels = STRENGTH_RULES.filter(
+    (rule) => !violatedRules.includes(rule)
+  ).flatMap((rule) => rule.passedLabel ?? [])
+
+  return {
+    score: computeStrengthScore(analysis),
+    checks: [
+      ...violatedRules.map((rule) => ({
+        label: rule.failedLabel,
+        passed: false
+      })),
+      ...passedLabels.map((label) => ({ label, passed: true }))
+    ],
+    advice: violatedRules[0]?.advice ?? 'Long, varied and free of patterns.'
+  }
+}
