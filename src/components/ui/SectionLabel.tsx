@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { spacing } from '../../theme/tokens'
+import { Text } from './Text'
+
+export function SectionLabel({ children }: { children: string }): ReactNode {
+  return (
+    <Text
+      role="heading"
+      variant="label"
+      color="textSecondary"
+      style={styles.label}
+    >
+      {children}
+    </Text>
+  )
+}
+
+const styles = StyleSheet.create({ label: { marginTop: spacing.sm } })
