@@ -1,29 +1,43 @@
 package hashrange
 
-import "strconv"
+import (
+	"fmt"
+	"slices"
+	"strconv"
+)
 
-const uppercaseHexDigits = "0123456789ABCDEF"
+// maxLineSize is a suffix, a colon, the largest count and CRLF.
+const maxLineSize = suffixLength + len(":4294967295\r\n")
+
+// hexDigitsByByte replaces encoding/hex, which writes only lowercase.
+var hexDigitsByByte = func() (table [256][2]byte) {
+	for value := range table {
+		copy(table[value][:], fmt.Sprintf("%02X", value))
+	}
+	return table
+}()
 
 // AppendText appends the wire format of entries to text: uppercase SUFFIX:COUNT lines separated
 // by CRLF, with no trailing newline.
 func AppendText(text []byte, entries []Entry) []byte {
-	for index, entry := range entries {
+	text = slices.Grow(text, len(entries)*maxLineSize)
+	for index := range entries {
 		if index > 0 {
-			text = append(text, "\r\n"...)
+			text = append(text, '\r', '\n')
 		}
-		text = appendSuffix(text, &entry.Suffix)
+		lineStart := len(text)
+		text = text[:lineStart+suffixLength]
+		formatSuffix((*[suffixLength]byte)(text[lineStart:]), &entries[index].Suffix)
 		text = append(text, ':')
-		text = strconv.AppendUint(text, uint64(entry.Count), 10)
+		text = strconv.AppendUint(text, uint64(entries[index].Count), 10)
 	}
 	return text
 }
 
-// appendSuffix does not use encoding/hex, which writes only lowercase.
-func appendSuffix(text []byte, suffix *Suffix) []byte {
-	var digits [2 * suffixSize]byte
-	for index, value := range suffix {
-		digits[2*index] = uppercaseHexDigits[value>>4]
-		digits[2*index+1] = uppercaseHexDigits[value&0x0F]
+// formatSuffix takes array pointers, which let the compiler remove all bounds checks.
+func formatSuffix(digits *[suffixLength]byte, suffix *Suffix) {
+	digits[0] = hexDigitsByByte[suffix[0]][1]
+	for index := 1; index < suffixSize; index++ {
+		*(*[2]byte)(digits[2*index-1:]) = hexDigitsByByte[suffix[index]]
 	}
-	return append(text, digits[1:]...)
 }

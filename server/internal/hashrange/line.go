@@ -19,7 +19,8 @@ var (
 	errNotText        = errors.New("content is not UTF-8 text; extract an archive or convert UTF-16 first")
 	errNoSeparator    = errors.New("expected HASH:COUNT, got a line without a colon")
 	errNotHexadecimal = errors.New("hash contains a character that is not a hexadecimal digit")
-	errInvalidCount   = errors.New("count must be an integer between 0 and 4294967295, followed by LF or CRLF")
+	errInvalidCount   = errors.New("count must be an integer between 0 and 4294967295")
+	errCRLineEnding   = errors.New("lines end with CR alone; convert them to LF or CRLF")
 
 	// The public range API has sent counts with thousands separators, such as 2,203.
 	groupedCountPattern = regexp.MustCompile(`^\d{1,3}(,\d{3})+$`)
@@ -71,8 +72,12 @@ func parseCount(digits []byte) (uint32, error) {
 		digits = bytes.ReplaceAll(digits, []byte(","), nil)
 	}
 	count, err := strconv.ParseUint(string(digits), 10, 32)
-	if err != nil {
+	switch {
+	case err == nil:
+		return uint32(count), nil
+	case bytes.IndexByte(digits, '\r') >= 0:
+		return 0, errCRLineEnding
+	default:
 		return 0, errInvalidCount
 	}
-	return uint32(count), nil
 }

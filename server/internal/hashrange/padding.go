@@ -1,41 +1,46 @@
 package hashrange
 
 import (
-	"crypto/rand"
+	"bytes"
+	"encoding/binary"
+	"math/rand/v2"
 	"slices"
 )
 
 // paddingMultiple exceeds the size of today's ranges, so they all get the same line count.
 const paddingMultiple = 2500
 
-// AddPadding merges random zero-count entries into sorted entries, up to the next multiple of
-// 2,500. Like append, it reuses the capacity of entries.
-func AddPadding(entries []Entry) []Entry {
-	padding := generatePadding((paddingMultiple - len(entries)%paddingMultiple) % paddingMultiple)
-	entryIndex, paddingIndex := len(entries)-1, len(padding)-1
-	entries = append(entries, padding...)
-	// Merging from the end never overwrites an entry that is still unread.
-	for index := len(entries) - 1; paddingIndex >= 0; index-- {
-		if entryIndex >= 0 && CompareEntries(entries[entryIndex], padding[paddingIndex]) > 0 {
-			entries[index] = entries[entryIndex]
-			entryIndex--
-		} else {
-			entries[index] = padding[paddingIndex]
-			paddingIndex--
+// AppendPadded appends sorted entries to padded, merged with random zero-count entries up to the
+// next multiple of 2,500.
+//
+// The padding is random because gzip would shrink repetitive lines, and the response size would
+// then reveal the number of real entries. It is no secret: a count of 0 marks it.
+func AppendPadded(padded, entries []Entry) []Entry {
+	paddingCount := (paddingMultiple - len(entries)%paddingMultiple) % paddingMultiple
+	for _, leadingBytes := range generateSortedLeadingBytes(paddingCount) {
+		suffix := generateSuffix(leadingBytes)
+		for len(entries) > 0 && bytes.Compare(entries[0].Suffix[:], suffix[:]) <= 0 {
+			padded, entries = append(padded, entries[0]), entries[1:]
 		}
+		padded = append(padded, Entry{Suffix: suffix})
 	}
-	return entries
+	return append(padded, entries...)
 }
 
-// generatePadding uses random suffixes because gzip would shrink repetitive ones, and the
-// response size would then reveal the number of real entries.
-func generatePadding(entryCount int) []Entry {
-	randomBytes := make([]byte, entryCount*suffixSize)
-	rand.Read(randomBytes)
-	padding := make([]Entry, 0, entryCount)
-	for chunk := range slices.Chunk(randomBytes, suffixSize) {
-		padding = append(padding, Entry{Suffix: NewSuffix(chunk)})
+// generateSortedLeadingBytes returns the first 8 bytes of random suffixes. Sorting these integers
+// is several times faster than sorting whole suffixes.
+func generateSortedLeadingBytes(count int) []uint64 {
+	values := make([]uint64, count)
+	for index := range values {
+		values[index] = rand.Uint64() >> 4
 	}
-	slices.SortFunc(padding, CompareEntries)
-	return padding
+	slices.Sort(values)
+	return values
+}
+
+func generateSuffix(leadingBytes uint64) (suffix Suffix) {
+	binary.BigEndian.PutUint64(suffix[0:], leadingBytes)
+	binary.BigEndian.PutUint64(suffix[8:], rand.Uint64())
+	binary.BigEndian.PutUint16(suffix[16:], uint16(rand.Uint32()))
+	return suffix
 }

@@ -61,7 +61,7 @@ func TestPaddingKeepsEveryEntryInSortedOrder(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
 		entries := drawSortedEntries(t)
 
-		padded := hashrange.AddPadding(slices.Clone(entries))
+		padded := hashrange.AppendPadded(nil, entries)
 
 		assert.True(t, slices.IsSortedFunc(padded, hashrange.CompareEntries))
 		assert.Equal(t, entries, slices.DeleteFunc(padded, func(entry hashrange.Entry) bool { return entry.Count == 0 }))

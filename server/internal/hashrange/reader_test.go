@@ -57,7 +57,7 @@ var malformedTexts = map[string]struct{ text, expectedError string }{
 	"full hash":           {"5BAA6" + firstSuffix + ":1", "line 1: expected 35 SHA-1 digits before the colon, got 40"},
 	"unordered":           {secondSuffix + ":9\n" + firstSuffix + ":1", "line 2: hash is out of order"},
 	"repeated":            {firstSuffix + ":1\n\n" + firstSuffix + ":1", "line 3: hash is out of order or repeated"},
-	"CR line endings":     {firstSuffix + ":1\r" + secondSuffix + ":1", "followed by LF or CRLF"},
+	"CR line endings":     {firstSuffix + ":1\r" + secondSuffix + ":1", "line 1: lines end with CR alone"},
 	"gzip":                {"\x1f\x8b\x08\x00", "line 1: content is not UTF-8 text"},
 	"zero-filled tail":    {firstSuffix + ":1\n\x00\x00\x00", "line 2: content is not UTF-8 text"},
 	"line without an end": {strings.Repeat("A", 1<<20), "line 1: no LF or CRLF line ending"},

@@ -18,10 +18,11 @@ type renderOptions struct {
 // rangeRenderer turns a stored range into a response body. Its buffers total about 500 KB, so
 // renderers are pooled.
 type rangeRenderer struct {
-	entries    []hashrange.Entry
-	text       []byte
-	compressed bytes.Buffer
-	gzipWriter *gzip.Writer
+	entries       []hashrange.Entry
+	paddedEntries []hashrange.Entry
+	text          []byte
+	compressed    bytes.Buffer
+	gzipWriter    *gzip.Writer
 }
 
 var rendererPool = sync.Pool{New: func() any {
@@ -36,10 +37,12 @@ func (r *rangeRenderer) renderRange(encodedEntries []byte, options renderOptions
 	if r.entries, err = hashrange.AppendDecoded(r.entries[:0], encodedEntries); err != nil {
 		return nil, err
 	}
+	entries := r.entries
 	if options.isPadded {
-		r.entries = hashrange.AddPadding(r.entries)
+		r.paddedEntries = hashrange.AppendPadded(r.paddedEntries[:0], entries)
+		entries = r.paddedEntries
 	}
-	r.text = hashrange.AppendText(r.text[:0], r.entries)
+	r.text = hashrange.AppendText(r.text[:0], entries)
 	if !options.isGzipped {
 		return r.text, nil
 	}

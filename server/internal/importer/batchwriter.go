@@ -38,8 +38,9 @@ type batchWriter struct {
 	writes   *errgroup.Group
 	pending  batch
 
-	resultMutex sync.Mutex
-	result      Result
+	resultMutex    sync.Mutex
+	result         Result
+	firstRejection error
 }
 
 func newBatchWriter(ctx context.Context, store *corpus.Store, reporter Reporter) *batchWriter {
@@ -60,11 +61,10 @@ func (w *batchWriter) addRange(parsed corpus.Range, start location) error {
 	return w.ctx.Err()
 }
 
-// rejectRange counts and reports a range that is not written.
+// rejectRange records a range that could not be read.
 // An error means that the caller must stop reading.
 func (w *batchWriter) rejectRange(cause error) error {
-	w.reporter.ReportRejection(cause)
-	w.addToResult(Result{RejectedRangeCount: 1})
+	w.recordRejection(cause)
 	return w.ctx.Err()
 }
 
@@ -72,13 +72,12 @@ func (w *batchWriter) discardPending() {
 	w.pending = batch{}
 }
 
-// close writes the pending ranges and waits for all writes.
-func (w *batchWriter) close() (Result, error) {
+// close writes the pending ranges and waits for all writes, after which result is final.
+func (w *batchWriter) close() error {
 	if len(w.pending.ranges) > 0 {
 		w.flushPending()
 	}
-	err := w.writes.Wait()
-	return w.result, err
+	return w.writes.Wait()
 }
 
 // flushPending blocks while maxConcurrentWrites writes are running.
@@ -96,21 +95,22 @@ func (w *batchWriter) writeBatch(flushed batch) error {
 	importedHashCount := flushed.hashCount
 	for _, shortRange := range skipped {
 		start := flushed.locations[shortRange.Index]
-		w.reporter.ReportRejection(fmt.Errorf("%s: line %d: %w", start.path, start.lineNumber, shortRange))
+		w.recordRejection(fmt.Errorf("%s: line %d: %w", start.path, start.lineNumber, shortRange))
 		importedHashCount -= shortRange.HashCount
 	}
-	w.addToResult(Result{
-		ImportedRangeCount: len(flushed.ranges) - len(skipped),
-		ImportedHashCount:  int64(importedHashCount),
-		RejectedRangeCount: len(skipped),
-	})
+	w.resultMutex.Lock()
+	defer w.resultMutex.Unlock()
+	w.result.ImportedRangeCount += len(flushed.ranges) - len(skipped)
+	w.result.ImportedHashCount += int64(importedHashCount)
 	return nil
 }
 
-func (w *batchWriter) addToResult(increment Result) {
+func (w *batchWriter) recordRejection(cause error) {
+	w.reporter.ReportRejection(cause)
 	w.resultMutex.Lock()
 	defer w.resultMutex.Unlock()
-	w.result.ImportedRangeCount += increment.ImportedRangeCount
-	w.result.ImportedHashCount += increment.ImportedHashCount
-	w.result.RejectedRangeCount += increment.RejectedRangeCount
+	w.result.RejectedRangeCount++
+	if w.firstRejection == nil {
+		w.firstRejection = cause
+	}
 }

@@ -45,7 +45,8 @@ func ImportPath(ctx context.Context, store *corpus.Store, path string, reporter 
 	}
 	writer := newBatchWriter(ctx, store, reporter)
 	readErr := readInput(input, writer, reporter)
-	result, writeErr := writer.close()
+	writeErr := writer.close()
+	result := writer.result
 	switch {
 	case ctx.Err() != nil:
 		return result, ctx.Err()
@@ -54,7 +55,8 @@ func ImportPath(ctx context.Context, store *corpus.Store, path string, reporter 
 	case readErr != nil:
 		return result, fmt.Errorf("%s: %w", path, readErr)
 	case result.RejectedRangeCount > 0:
-		return result, fmt.Errorf("%s: rejected %d of %d ranges", path, result.RejectedRangeCount, result.RejectedRangeCount+result.ImportedRangeCount)
+		rangeCount := result.RejectedRangeCount + result.ImportedRangeCount
+		return result, fmt.Errorf("rejected %d of %d ranges, starting with %w", result.RejectedRangeCount, rangeCount, writer.firstRejection)
 	}
 	return result, nil
 }
