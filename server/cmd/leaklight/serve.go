@@ -1,10 +1,17 @@
 package main
 
 import (
+	"os"
+	"runtime/debug"
+
 	"github.com/spf13/cobra"
 
 	"leaklight/server/internal/app"
 )
+
+// servingGCPercent is the default of GOGC. The live heap is a few megabytes and each request
+// allocates a range, so Go's default of 100 would collect after every hundred requests or so.
+const servingGCPercent = 400
 
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
@@ -12,6 +19,9 @@ func newServeCommand() *cobra.Command {
 		Short: "Serve the HTTP API on LISTEN_ADDRESS",
 		Args:  cobra.NoArgs,
 		RunE: runWithDatabase(func(command invocation) error {
+			if os.Getenv("GOGC") == "" {
+				debug.SetGCPercent(servingGCPercent)
+			}
 			dependencies, err := app.NewDependencies(command.config, command.db, app.NewLogger())
 			if err != nil {
 				return err

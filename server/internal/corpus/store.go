@@ -2,6 +2,7 @@ package corpus
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"fmt"
 	"time"
@@ -60,9 +61,13 @@ func NewStore(db *database.DB) *Store {
 func (s *Store) GetRange(ctx context.Context, prefix hashrange.Prefix) (Range, error) {
 	ctx, cancel := context.WithTimeout(ctx, readTimeout)
 	defer cancel()
-	var stored Range
-	err := s.db.WithContext(ctx).Where("prefix = ?", prefix).Take(&stored).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
+	stored := Range{Prefix: prefix}
+	// This runs for every request, so it skips GORM's query builder and reflective scan.
+	err := s.db.WithContext(ctx).
+		Raw("SELECT hash_count, refreshed_at, checksum, source_etag, encoded_entries FROM ranges WHERE prefix = ?", prefix).
+		Row().
+		Scan(&stored.HashCount, &stored.RefreshedAt, &stored.Checksum, &stored.SourceETag, &stored.EncodedEntries)
+	if errors.Is(err, sql.ErrNoRows) {
 		return Range{}, ErrRangeNotFound
 	}
 	if err != nil {

@@ -28,7 +28,11 @@ func AppendDecoded(entries []Entry, encoded []byte) ([]Entry, error) {
 		if countSize <= 0 || count > math.MaxUint32 {
 			break
 		}
-		entries = append(entries, Entry{Suffix: Suffix(encoded), Count: uint32(count)})
+		// Assigning in place avoids copying a temporary Entry, which would dominate this loop.
+		entries = append(entries, Entry{})
+		entry := &entries[len(entries)-1]
+		entry.Suffix = Suffix(encoded)
+		entry.Count = uint32(count)
 		encoded = encoded[suffixSize+countSize:]
 		if len(encoded) == 0 {
 			return entries, nil

@@ -1,18 +1,15 @@
 package hashrange
 
 import (
+	"encoding/binary"
 	"fmt"
-	"slices"
 	"strconv"
 )
 
-// maxLineSize is a suffix, a colon, the largest count and CRLF.
-const maxLineSize = suffixLength + len(":4294967295\r\n")
-
-// hexDigitsByByte replaces encoding/hex, which writes only lowercase.
-var hexDigitsByByte = func() (table [256][2]byte) {
+// hexPairs holds the two ASCII digits of each byte value. encoding/hex writes only lowercase.
+var hexPairs = func() (table [256]uint16) {
 	for value := range table {
-		copy(table[value][:], fmt.Sprintf("%02X", value))
+		table[value] = binary.LittleEndian.Uint16(fmt.Appendf(nil, "%02X", value))
 	}
 	return table
 }()
@@ -20,24 +17,26 @@ var hexDigitsByByte = func() (table [256][2]byte) {
 // AppendText appends the wire format of entries to text: uppercase SUFFIX:COUNT lines separated
 // by CRLF, with no trailing newline.
 func AppendText(text []byte, entries []Entry) []byte {
-	text = slices.Grow(text, len(entries)*maxLineSize)
 	for index := range entries {
 		if index > 0 {
 			text = append(text, '\r', '\n')
 		}
-		lineStart := len(text)
-		text = text[:lineStart+suffixLength]
-		formatSuffix((*[suffixLength]byte)(text[lineStart:]), &entries[index].Suffix)
+		text = appendSuffix(text, &entries[index].Suffix)
 		text = append(text, ':')
 		text = strconv.AppendUint(text, uint64(entries[index].Count), 10)
 	}
 	return text
 }
 
-// formatSuffix takes array pointers, which let the compiler remove all bounds checks.
-func formatSuffix(digits *[suffixLength]byte, suffix *Suffix) {
-	digits[0] = hexDigitsByByte[suffix[0]][1]
-	for index := 1; index < suffixSize; index++ {
-		*(*[2]byte)(digits[2*index-1:]) = hexDigitsByByte[suffix[index]]
+// appendSuffix appends the first 3 digits, then the other 32 in groups of 8.
+func appendSuffix(text []byte, suffix *Suffix) []byte {
+	text = append(text, byte(hexPairs[suffix[0]]>>8))
+	text = binary.LittleEndian.AppendUint16(text, hexPairs[suffix[1]])
+	for group := suffix[2:]; len(group) >= 4; group = group[4:] {
+		text = binary.LittleEndian.AppendUint64(text, uint64(hexPairs[group[0]])|
+			uint64(hexPairs[group[1]])<<16|
+			uint64(hexPairs[group[2]])<<32|
+			uint64(hexPairs[group[3]])<<48)
 	}
+	return text
 }

@@ -10,9 +10,9 @@ import (
 	"leaklight/server/internal/corpus"
 )
 
-// These limits bound the memory of an import: a full batch is about 4 MB.
+// These limits bound the memory of an import: a full batch is about 2 MB.
 const (
-	maxBatchHashCount   = 200_000
+	maxBatchHashCount   = 100_000
 	maxBatchRangeCount  = 1000
 	maxConcurrentWrites = 3
 )
