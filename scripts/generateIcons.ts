@@ -2,6 +2,7 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import path from 'node:path'
 import { chromium } from '@playwright/test'
+import { findChromium } from '../e2e/support/findChromium'
 
 type Image = { outputPath: string; sizePx: number; css?: string; svg?: string }
 
@@ -84,9 +85,7 @@ function buildFontFaces(): string {
 }
 
 async function generateIcons(): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH
-  })
+  const browser = await chromium.launch({ executablePath: findChromium() })
   const page = await browser.newPage()
   for (const { outputPath, sizePx, css = '', svg = 'mark.svg' } of IMAGES) {
     await page.setViewportSize({ width: sizePx, height: sizePx })

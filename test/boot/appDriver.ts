@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { name as appName } from '../../app.json'
 import { WINDOW_SIZE } from './host/coreModules'
 import type { Host } from './host/createHost'
+import { getTextContent } from './host/fabric'
 
 const WAIT_TIMEOUT_MS = 30_000
 const POLL_INTERVAL_MS = 20
@@ -38,6 +39,16 @@ export function findByTestId(host: Host, testId: string) {
 
 export async function pressButton(host: Host, testId: string) {
   host.fabric.dispatchEvent(await findByTestId(host, testId), 'topClick')
+}
+
+export async function pressButtonWithText(host: Host, text: string) {
+  const button = await waitUntil(host, `button "${text}"`, () =>
+    host.fabric.findNode(
+      (node) =>
+        node.props.accessible === true && getTextContent([node]) === text
+    )
+  )
+  host.fabric.dispatchEvent(button, 'topClick')
 }
 
 export async function typeText(host: Host, testId: string, text: string) {

@@ -2,6 +2,7 @@ import {
   findByTestId,
   launchApp,
   pressButton,
+  pressButtonWithText,
   typeText,
   waitForText,
   waitUntil
@@ -61,6 +62,57 @@ describe.each(PLATFORMS)('the %s release bundle', (platform) => {
     expect(host.modules.RNGetRandomValues.getRandomBase64).toHaveBeenCalled()
   })
 
+  test('copies a generated password through the password clipboard', async () => {
+    await launchApp(host)
+    await pressButton(host, 'tab-generate')
+
+    await pressButtonWithText(host, 'Copy')
+
+    const password = await readGeneratedPassword(host)
+    expect(host.modules.PasswordClipboard.copyPassword).toHaveBeenCalledWith(
+      password
+    )
+  })
+
+  test('checks an email address', async () => {
+    await launchApp(host)
+    await pressButtonWithText(host, 'Email')
+    await typeText(host, 'email-field', 'name@example.com')
+
+    host.fabric.dispatchEvent(
+      await findByTestId(host, 'email-field'),
+      'topSubmitEditing'
+    )
+
+    await waitForText(host, 'October 4, 2013')
+    expect(host.requests).toMatchObject([
+      { method: 'POST', body: '{"address":"name@example.com"}' }
+    ])
+  })
+
+  test('verifies a payment that cleared while the app was closed', async () => {
+    host.unfinishedTransactions.push({
+      id: 'transaction1',
+      transactionId: 'transaction1',
+      productId: 'pro',
+      purchaseState: 'purchased',
+      purchaseToken: 'token1',
+      store: platform === 'ios' ? 'apple' : 'google',
+      transactionDate: Date.now(),
+      quantity: 1,
+      isAutoRenewing: false
+    })
+
+    await launchApp(host)
+
+    await waitUntil(host, 'a stored Pro entitlement', () =>
+      [...host.storedValues.values()].join().includes('"isPro":true')
+    )
+    expect(host.requests).toMatchObject([
+      { body: JSON.stringify({ platform, token: 'token1' }) }
+    ])
+  })
+
   test('lists a check in History', async () => {
     await launchApp(host)
     await checkPassword(host)
@@ -79,6 +131,15 @@ describe.each(PLATFORMS)('the %s release bundle', (platform) => {
     await expect(waitForText(host, 'How your privacy works')).resolves.toBe(
       true
     )
+  })
+
+  test('shows the price from the store in the upgrade sheet', async () => {
+    await launchApp(host)
+    await pressButton(host, 'tab-generate')
+
+    await pressButtonWithText(host, 'Memorable')
+
+    await expect(waitForText(host, 'Buy for $4.99')).resolves.toBe(true)
   })
 
   test('opens Generate when a widget link launches the app', async () => {

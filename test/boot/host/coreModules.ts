@@ -16,6 +16,9 @@ export function createCoreModules(reportException: (message: string) => void) {
     },
     IntentAndroid: linking,
     LinkingManager: linking,
+    NativeDOMCxx: {
+      getBoundingClientRect: () => [0, 0, WINDOW_SIZE.width, WINDOW_SIZE.height]
+    },
     NativeMicrotasksCxx: { queueMicrotask },
     NativePerformanceCxx: { now: () => performance.now(), timeOrigin: () => 0 },
     PlatformConstants: {

@@ -39,7 +39,7 @@ export function createHost(platform: Platform) {
   const fabric = createFabric()
   const timers = createTimers()
   const networking = createNetworking(platform, emitDeviceEvent)
-  const libraries = createLibraryModules(globals)
+  const libraries = createLibraryModules(platform, globals)
   const modules = {
     ...createCoreModules((message) => exceptions.push(message)),
     ...networking.modules,
@@ -82,7 +82,8 @@ export function createHost(platform: Platform) {
     requests: networking.requests,
     stopTimers: timers.stopTimers,
     storedValues: libraries.storedValues,
-    systemLog
+    systemLog,
+    unfinishedTransactions: libraries.unfinishedTransactions
   }
 }
 

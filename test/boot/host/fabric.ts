@@ -2,7 +2,7 @@ import { createNativeObject } from './nativeObject'
 
 type Props = Record<string, unknown>
 
-export type ShadowNode = {
+type ShadowNode = {
   tag: number
   viewName: string
   props: Props

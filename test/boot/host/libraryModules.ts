@@ -1,16 +1,31 @@
 import { randomBytes } from 'node:crypto'
+import type { Platform } from '../releaseBundle'
 import { createNativeObject } from './nativeObject'
 
 type StorageEntry = { key: string; value: string }
 
 /** The native modules of the app and its libraries, as on a fresh install. */
-export function createLibraryModules(globals: Record<string, unknown>) {
+export function createLibraryModules(
+  platform: Platform,
+  globals: Record<string, unknown>
+) {
   const storedValues = new Map<string, string>()
+  const unfinishedTransactions: object[] = []
   const store = createNativeObject({
     initConnection: async () => true,
-    fetchProducts: async () => [],
-    getAvailablePurchases: async () => [],
-    getPendingTransactionsIOS: async () => []
+    fetchProducts: async () => [
+      {
+        id: 'pro',
+        type: 'in-app',
+        platform,
+        title: 'Pro',
+        description: 'Pro',
+        displayPrice: '$4.99'
+      }
+    ],
+    getAvailablePurchases: async () => unfinishedTransactions,
+    getPendingTransactionsIOS: async () => unfinishedTransactions,
+    finishTransaction: async () => true
   })
   const nitroProxy = createNativeObject({
     box: (value: unknown) => ({ unbox: () => value }),
@@ -54,5 +69,5 @@ export function createLibraryModules(globals: Record<string, unknown>) {
     WidgetStoreIOS: { saveSnapshot: jest.fn().mockResolvedValue(undefined) }
   }
 
-  return { modules, storedValues }
+  return { modules, storedValues, unfinishedTransactions }
 }

@@ -1,4 +1,5 @@
-import { API_URL, type Platform } from '../releaseBundle'
+import type { Platform } from '../releaseBundle'
+import { getApiResponse } from './apiResponses'
 
 type EmitDeviceEvent = (name: string, payload: unknown) => void
 
@@ -13,12 +14,6 @@ type BlobPart =
   | { type: 'blob'; data: BlobHandle }
   | { type: 'string'; data: string }
 
-const PASSWORD_RANGE = [
-  '003D68EB55068C33ACE09247EE4C639306B:3',
-  '1E4C9B93F3F0682250B6CF8331B7EE68FD8:3861493',
-  'FFFF0000000000000000000000000000000:0'
-].join('\r\n')
-
 /** The native modules behind fetch. They answer in memory and open no socket. */
 export function createNetworking(
   platform: Platform,
@@ -32,16 +27,15 @@ export function createNetworking(
     { method, url, headers, data }: NativeRequest
   ) {
     requests.push({ method, url, headers, body: data.string })
-    const isKnownRange = url === `${API_URL}/range/5BAA6`
-    const body = isKnownRange ? PASSWORD_RANGE : ''
+    const { status, contentType, body } = getApiResponse(url)
     const blobId = `response${requestId}`
     blobs.set(blobId, body)
 
     setImmediate(() => {
       emitEvent('didReceiveNetworkResponse', [
         requestId,
-        isKnownRange ? 200 : 404,
-        { 'Content-Type': 'text/plain' },
+        status,
+        { 'Content-Type': contentType },
         url
       ])
       emitEvent('didReceiveNetworkData', [
