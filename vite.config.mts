@@ -47,8 +47,7 @@ export default defineConfig(({ mode }) => ({
   },
   build: {
     outDir: '../../out/preview',
-    emptyOutDir: true,
-    chunkSizeWarningLimit: 4000
+    emptyOutDir: true
   },
   server: {
     host: '127.0.0.1',

@@ -28,7 +28,9 @@ export function NotificationTray({
       {displayed.map((notification) => (
         <Card key={notification.id} style={styles.notification}>
           <Row gap="md">
-            <BrandMark size={40} />
+            <Column>
+              <BrandMark size={40} />
+            </Column>
             <Column fill>
               <Text variant="smallBold">{notification.title}</Text>
               <Text variant="small">{notification.body}</Text>

@@ -6,7 +6,7 @@ import type { Scenario } from '../scenarios/scenario'
 import { createFakeBilling } from '../stand-ins/fakeBilling'
 import { createMemoryStorage } from '../stand-ins/memoryStorage'
 import { createSampleResponse } from '../stand-ins/sampleApi'
-import { SAMPLE_TIME } from '../stand-ins/sampleRecords'
+import { SAMPLE_TIME } from '../stand-ins/sampleTime'
 import {
   createPreviewServices,
   type PreviewServices

@@ -1,5 +1,6 @@
 import './preview.css'
 import { createRoot } from 'react-dom/client'
+import { enableScreens } from 'react-native-screens'
 import { App } from '../../src/App'
 import { createStores } from '../../src/stores/createStores'
 import { SampleDataFrame } from '../SampleDataFrame'
@@ -18,6 +19,9 @@ const services = scenario
 
 if (parameters.has('fontScale'))
   simulateFontScale(Number(parameters.get('fontScale')))
+
+// Hides inactive tabs, which is the default on a phone.
+enableScreens()
 
 createRoot(document.getElementById('root')!).render(
   <SampleDataFrame>

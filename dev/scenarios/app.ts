@@ -1,4 +1,4 @@
-import { seedMonitoredEmail } from '../stand-ins/sampleRecords'
+import { seedMonitoredEmail, seedPro } from '../stand-ins/sampleRecords'
 import { simulateFailure, simulateStall, type Scenario } from './scenario'
 
 export const APP_SCENARIOS: Scenario[] = [
@@ -17,6 +17,7 @@ export const APP_SCENARIOS: Scenario[] = [
     id: 'app-breach-alert',
     expectedText: 'New breach: Sample Cloud',
     seeds: [
+      seedPro(),
       seedMonitoredEmail({
         knownBreachNames: ['ExamplePhotos'],
         lastCheckedAt: '2027-01-07T00:00:00.000Z'

@@ -23,7 +23,7 @@ const MONITOR_STEPS = [
 export const UPGRADE_SCENARIOS: Scenario[] = [
   {
     id: 'upgrade-loading',
-    expectedText: 'Getting the price…',
+    expectedText: 'Loading price…',
     billing: { getProduct: simulateStall },
     steps: OFFER_STEPS
   },

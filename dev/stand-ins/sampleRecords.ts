@@ -6,9 +6,7 @@ import { hashPassword } from '../../src/lib/range/passwordHash'
 import type { AppContext } from '../../src/operations/appContext'
 import { SAMPLE_PURCHASE } from './fakeBilling'
 import { SAMPLE_BREACHES } from './sampleApi'
-
-/** Saturday, January 9, 2027, at 9:41 local time. */
-export const SAMPLE_TIME = new Date(2027, 0, 9, 9, 41)
+import { SAMPLE_TIME } from './sampleTime'
 
 /** Writes records before the app starts. */
 export type Seed = (stores: AppContext['stores']) => Promise<unknown>

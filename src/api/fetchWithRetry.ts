@@ -31,11 +31,8 @@ async function fetchWithTimeout(
       credentials: 'omit'
     })
     // The body is read here so that the timeout covers a stalled download.
-    const body = response.status === 204 ? null : await response.text()
-    return new Response(body, {
-      status: response.status,
-      headers: response.headers
-    })
+    await response.clone().blob()
+    return response
   } finally {
     clearTimeout(timer)
   }

@@ -12,7 +12,7 @@ import {
 } from '../lib/range/passwordHash'
 import type { PasswordForm } from '../operations/checkPassword'
 import { useAppContext } from '../providers/AppContextProvider'
-import { typography } from '../theme/tokens'
+import { fonts } from '../theme/tokens'
 import { IconButton } from './ui/IconButton'
 import { TextField } from './ui/TextField'
 
@@ -85,8 +85,5 @@ export function PasswordField({
 }
 
 const styles = StyleSheet.create({
-  password: {
-    fontFamily: typography.mono.fontFamily,
-    fontVariant: typography.mono.fontVariant
-  }
+  password: { fontFamily: fonts.mono }
 })

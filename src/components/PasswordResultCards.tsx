@@ -41,7 +41,7 @@ export function PasswordResultCards({
             : 'It is not in any breach we know of. Use it for one account only.'}
         </Text>
         <Button
-          variant={isCompromised ? 'filled' : 'tinted'}
+          variant={isCompromised ? 'filled' : 'surface'}
           icon={WandSparkles}
           label="Generate a safe password"
           onPress={() => navigation.navigate('Generate')}

@@ -23,5 +23,11 @@ export function SentPrefix({ prefix }: { prefix: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dot: { width: 3, height: 3, borderRadius: radii.pill }
+  dot: {
+    flexShrink: 1,
+    width: 3,
+    marginRight: 1,
+    height: 3,
+    borderRadius: radii.pill
+  }
 })

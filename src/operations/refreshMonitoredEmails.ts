@@ -30,6 +30,8 @@ export const refreshMonitoredEmails = serializeOperation(
       )
 
     for (const { address } of dueEmails) {
+      if (!findByAddress(stores.monitoredEmails.getState(), address)) continue
+
       // After a failure the address stays due, so the next refresh retries it.
       const breaches = await services.api
         .listEmailBreaches({ body: { address } })

@@ -46,6 +46,8 @@ export const fonts = {
   regular: 'SpaceGrotesk-Regular',
   medium: 'SpaceGrotesk-Medium',
   bold: 'SpaceGrotesk-Bold',
+  // The file has its ligatures removed, because no style can turn them off on a
+  // phone, and "!=" in a password would be drawn as one character.
   mono: 'JetBrainsMono-Medium'
 } as const
 
@@ -77,13 +79,7 @@ export const typography = {
     letterSpacing: 0.7,
     textTransform: 'uppercase'
   },
-  mono: {
-    fontFamily: fonts.mono,
-    fontSize: 16,
-    lineHeight: 22,
-    // JetBrains Mono implements its ligatures as contextual alternates.
-    fontVariant: ['no-contextual']
-  }
+  mono: { fontFamily: fonts.mono, fontSize: 16, lineHeight: 22 }
 } satisfies Record<string, TextStyle>
 
 export const spacing = {

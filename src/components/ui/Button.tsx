@@ -8,7 +8,7 @@ import {
 } from 'react-native'
 import { getTintColor, radii, sizes, spacing } from '../../theme/tokens'
 import { useColors } from '../../theme/useColors'
-import { useIsLargeText } from '../../theme/useIsLargeText'
+import { useIsNarrow } from '../../theme/useIsNarrow'
 import { Icon } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
@@ -16,7 +16,7 @@ import { Touchable } from './Touchable'
 export type ButtonAction = { label: string; onPress: () => void }
 
 type ButtonProps = ButtonAction & {
-  variant?: 'filled' | 'tinted' | 'text'
+  variant?: 'filled' | 'tinted' | 'surface' | 'text'
   color?: 'primary' | 'danger' | 'textSecondary'
   size?: 'regular' | 'compact'
   icon?: LucideIcon
@@ -38,31 +38,30 @@ export function Button({
   ...props
 }: ButtonProps): ReactNode {
   const colors = useColors()
-  const isLargeText = useIsLargeText()
+  const isNarrow = useIsNarrow()
   const accentColor = isDisabled ? 'textSecondary' : color
   const isFilled = variant === 'filled' && !isDisabled
   const labelColor = isFilled ? 'onPrimary' : accentColor
-  const backgroundColor = isFilled
-    ? colors[accentColor]
-    : getTintColor(colors[accentColor])
+  const tintColor = getTintColor(colors[accentColor])
+  const backgroundColor = {
+    filled: isFilled ? colors[accentColor] : tintColor,
+    tinted: tintColor,
+    surface: colors.surface,
+    text: undefined
+  }[variant]
 
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      style={[
-        styles.button,
-        styles[size],
-        variant !== 'text' && { backgroundColor },
-        style
-      ]}
+      style={[styles.button, styles[size], { backgroundColor }, style]}
       {...props}
     >
       {isLoading && (
         <ActivityIndicator aria-hidden color={colors[labelColor]} />
       )}
-      {icon && !isLoading && !isLargeText && (
+      {icon && !isLoading && !isNarrow && (
         <Icon
           icon={icon}
           color={labelColor}
@@ -82,6 +81,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

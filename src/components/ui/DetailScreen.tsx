@@ -29,7 +29,9 @@ export function DetailScreen({
           {title}
         </Text>
       </Row>
-      <ScrollView {...screenScrollProps}>{children}</ScrollView>
+      <ScrollView tabIndex={0} {...screenScrollProps}>
+        {children}
+      </ScrollView>
     </Screen>
   )
 }

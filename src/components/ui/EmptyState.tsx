@@ -57,7 +57,6 @@ const styles = StyleSheet.create({
   ring: { borderWidth: 1, borderRadius: radii.pill, padding: spacing.xxl },
   description: { maxWidth: 300 },
   button: {
-    maxWidth: '100%',
     marginTop: spacing.xs,
     paddingHorizontal: spacing.xxl
   }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { radii, spacing } from '../../theme/tokens'
 import { useColors } from '../../theme/useColors'
+import { useIsNarrow } from '../../theme/useIsNarrow'
 import { Row } from './Layout'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
@@ -22,8 +23,8 @@ export function SegmentedControl<Value extends string>({
   onSelect
 }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors()
-  // Segments are equally wide unless a label needs more room.
-  const minWidth = `${80 / segments.length}%` as const
+  // Segments are equally wide, unless that would leave a label too little room.
+  const flexBasis = useIsNarrow() ? 'auto' : 0
   return (
     <Row
       wrap
@@ -40,7 +41,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={segment.label}
             aria-checked={isSelected}
             onPress={() => onSelect(segment.value)}
-            style={[styles.segment, { minWidth }]}
+            style={[styles.segment, { flexBasis }]}
           >
             <View
               style={[
@@ -72,6 +73,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.chip,
-    paddingHorizontal: spacing.sm
+    paddingHorizontal: spacing.xs
   }
 })

@@ -54,7 +54,7 @@ export function Sheet({
             role="button"
             aria-label="Close"
             onPress={onClose}
-            style={StyleSheet.absoluteFill}
+            style={styles.closeArea}
           />
           <BottomSheet
             enablePanDownToClose
@@ -97,6 +97,7 @@ const centeredColumn = {
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: BACKDROP_COLOR },
   sheetArea: { flex: 1 },
+  closeArea: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   content: { ...centeredColumn, paddingVertical: spacing.sm },
   footer: { ...centeredColumn, paddingVertical: spacing.md }
 })

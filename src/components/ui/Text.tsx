@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps
 } from 'react-native'
@@ -34,10 +35,13 @@ export function Text({
       maxFontSizeMultiplier={FONT_SCALE_LIMITS[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        styles.wrapping,
+        { color: colors[color], textAlign: align },
         style
       ]}
       {...props}
     />
   )
 }
+
+const styles = StyleSheet.create({ wrapping: { flexShrink: 1, minWidth: 0 } })

@@ -15,7 +15,7 @@ import { useAnnouncement } from './useAnnouncement'
 
 const DISPLAY_DURATION_MS = 4_000
 const TAB_BAR_CLEARANCE = 80
-const MAX_TOAST_FONT_SCALE = 1.5
+const MAX_TOAST_FONT_SCALE = 1.35
 
 type ToastProps = { message: ToastMessage; onHide: () => void }
 

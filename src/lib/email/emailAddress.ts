@@ -27,7 +27,7 @@ function findValidationMessage(address: string): string | null {
     return 'Addresses with accents or non-Latin letters can’t be checked.'
   }
   if (!zEmailAddress.safeParse(address).success) {
-    return 'Enter one full address, like name@example.com.'
+    return 'Enter one full address, like me@example.com.'
   }
   return null
 }

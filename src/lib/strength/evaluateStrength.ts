@@ -1,5 +1,5 @@
 import { analyzePassword } from './analyzePassword'
-import { STRENGTH_RULES } from './strengthRules'
+import { listApplicableRules } from './strengthRules'
 import { computeStrengthScore } from './strengthScore'
 
 export type StrengthCheck = { label: string; passed: boolean }
@@ -13,12 +13,11 @@ export type StrengthResult = {
 
 export function evaluateStrength(password: string): StrengthResult {
   const analysis = analyzePassword(password)
-  const violatedRules = STRENGTH_RULES.filter((rule) =>
-    rule.isViolated(analysis)
-  )
-  const passedLabels = STRENGTH_RULES.filter(
-    (rule) => !violatedRules.includes(rule)
-  ).flatMap((rule) => rule.passedLabel ?? [])
+  const rules = listApplicableRules(analysis)
+  const violatedRules = rules.filter((rule) => rule.isViolated(analysis))
+  const passedLabels = rules
+    .filter((rule) => !violatedRules.includes(rule))
+    .flatMap((rule) => rule.passedLabel ?? [])
 
   return {
     score: computeStrengthScore(analysis),

@@ -9,19 +9,20 @@ type StrengthRule = {
   advice: string
 }
 
-/** In order of severity: the first violated rule supplies the advice. */
-export const STRENGTH_RULES: StrengthRule[] = [
-  {
-    isViolated: ({ isCommon }) => isCommon,
-    passedLabel: 'Not a common password',
-    failedLabel: 'A common password',
-    advice: 'It is one of the most common passwords.'
-  },
-  {
-    isViolated: ({ isCommon, isCommonVariant }) => isCommonVariant && !isCommon,
-    failedLabel: 'Built on a common password',
-    advice: 'Small changes to a common password are guessed first.'
-  },
+const COMMON_PASSWORD_RULE: StrengthRule = {
+  isViolated: ({ isCommon }) => isCommon,
+  failedLabel: 'A common password',
+  advice: 'It is one of the most common passwords.'
+}
+
+const COMMON_VARIANT_RULE: StrengthRule = {
+  isViolated: ({ isCommonVariant }) => isCommonVariant,
+  passedLabel: 'Not a common password',
+  failedLabel: 'Built on a common password',
+  advice: 'Small changes to a common password are guessed first.'
+}
+
+const COMPOSITION_RULES: StrengthRule[] = [
   {
     isViolated: ({ sequenceCount }) => sequenceCount > 0,
     passedLabel: 'No sequences',
@@ -65,3 +66,13 @@ export const STRENGTH_RULES: StrengthRule[] = [
     advice: 'Add a symbol to make it stronger.'
   }
 ]
+
+/** In order of severity: the first violated rule supplies the advice. */
+export function listApplicableRules({
+  isCommon
+}: PasswordAnalysis): StrengthRule[] {
+  return [
+    isCommon ? COMMON_PASSWORD_RULE : COMMON_VARIANT_RULE,
+    ...COMPOSITION_RULES
+  ]
+}

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   option: {
     flexDirection: 'row',
     flexGrow: 1,
-    minWidth: '26%',
+    minWidth: '24%',
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,37 +1,48 @@
 // JetBrains Mono advances 0.6 em. The rest absorbs rounding to device pixels.
 const CHARACTER_WIDTH_EM = 0.62
 const LINE_HEIGHT_EM = 1.3
-const MIN_FONT_SIZE = 10
+/** The type shrinks to this share of its maximum before a line is added. */
+const MIN_PREFERRED_SCALE = 0.75
 
 type OutputArea = { width: number; height: number; maxFontSize: number }
 
 type OutputLayout = { lines: string[]; fontSize: number; lineHeight: number }
 
 /**
- * Splits `password` into even lines at the largest font size that fits `area`.
+ * Splits `password` into even lines and picks the font size that fits `area`.
  * The system's line breaking would wrap at symbols and may add a hyphen.
  */
 export function computeOutputLayout(
   password: string,
   area: OutputArea
 ): OutputLayout {
-  function countLines(fontSize: number): number {
-    const columnCount = Math.floor(area.width / (fontSize * CHARACTER_WIDTH_EM))
-    return Math.ceil(password.length / Math.max(columnCount, 1))
+  function getLineLength(lineCount: number): number {
+    return Math.ceil(password.length / lineCount)
   }
 
-  let fontSize = Math.floor(area.maxFontSize)
+  function getFontSize(lineCount: number): number {
+    const widthLimit =
+      area.width / (getLineLength(lineCount) * CHARACTER_WIDTH_EM)
+    const heightLimit = area.height / (lineCount * LINE_HEIGHT_EM)
+    return Math.floor(Math.min(area.maxFontSize, widthLimit, heightLimit))
+  }
+
+  const preferredFontSize = area.maxFontSize * MIN_PREFERRED_SCALE
+  let lineCount = 1
   while (
-    fontSize > MIN_FONT_SIZE &&
-    countLines(fontSize) * fontSize * LINE_HEIGHT_EM > area.height
+    getFontSize(lineCount) < preferredFontSize &&
+    getFontSize(lineCount + 1) > getFontSize(lineCount)
   ) {
-    fontSize--
+    lineCount++
   }
 
-  const lineLength = Math.ceil(password.length / countLines(fontSize))
-  const lines: string[] = []
-  for (let start = 0; start < password.length; start += lineLength) {
-    lines.push(password.slice(start, start + lineLength))
+  const lineLength = getLineLength(lineCount)
+  const fontSize = getFontSize(lineCount)
+  return {
+    lines: Array.from({ length: lineCount }, (_, index) =>
+      password.slice(index * lineLength, (index + 1) * lineLength)
+    ),
+    fontSize,
+    lineHeight: fontSize * LINE_HEIGHT_EM
   }
-  return { lines, fontSize, lineHeight: fontSize * LINE_HEIGHT_EM }
 }

@@ -15,8 +15,7 @@ export function summarizeMonitoring(
   emails: readonly MonitoredEmail[],
   isPro: boolean
 ): string {
-  if (emails.length === 0) return isPro ? 'None' : 'Pro'
-  if (!isPro) return 'Paused'
+  if (!isPro) return emails.length === 0 ? 'Pro' : 'Paused'
   const unseenCount = emails.flatMap((email) => email.unseenBreachNames).length
   return unseenCount > 0
     ? `${formatNumber(unseenCount)} new`

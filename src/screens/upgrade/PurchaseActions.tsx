@@ -37,7 +37,7 @@ export function PurchaseActions(): ReactNode {
         />
       ) : (
         <Button
-          label={product.isFetching ? 'Getting the price…' : 'Try again'}
+          label={product.isFetching ? 'Loading price…' : 'Try again'}
           isLoading={product.isFetching}
           onPress={() => product.refetch()}
         />

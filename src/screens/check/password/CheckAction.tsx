@@ -1,6 +1,6 @@
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import type { ReactNode } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { PrivacyCaption } from '../../../components/PrivacyCaption'
 import { Button } from '../../../components/ui/Button'
 import { Notice } from '../../../components/ui/Notice'
@@ -43,15 +43,17 @@ export function CheckAction({
   }
   return (
     <>
-      {/* A disabled button receives no touches, so its parent takes them. */}
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={onSubmit}
-        style={styles.touchTarget}
-      >
+      <View>
         {button}
-      </Pressable>
+        {/* A disabled button receives no touches, so an overlay takes them. */}
+        <Pressable
+          testID="daily-limit-overlay"
+          accessible={false}
+          tabIndex={-1}
+          onPress={onSubmit}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
       <Notice
         icon={Hourglass}
         title={`You’ve used today’s ${FREE_DAILY_CHECK_LIMIT} free checks`}
@@ -61,5 +63,3 @@ export function CheckAction({
     </>
   )
 }
-
-const styles = StyleSheet.create({ touchTarget: { pointerEvents: 'box-only' } })

@@ -18,7 +18,7 @@ export function NotificationSettingsScreen(): ReactNode {
         <AlertTypeSwitch
           alertType="newBreach"
           label="New breaches"
-          description="When a monitored email is found in one"
+          description="For the emails you monitor"
         />
         <AlertTypeSwitch
           alertType="weeklyReminder"

@@ -36,7 +36,7 @@ export function QuietHoursCard(): ReactNode {
           description={
             isEmptyInterval
               ? 'Choose two different times, or nothing is held'
-              : 'Hold alerts until they end'
+              : 'Hold alerts for a better time'
           }
           descriptionColor={isEmptyInterval ? 'warning' : 'textSecondary'}
           isOn={prefs.quietEnabled}
