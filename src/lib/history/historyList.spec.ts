@@ -1,0 +1,25 @@
+import { insertDayHeadings } from './historyList'
+
+test('inserts one heading before each group of local days', () => {
+  const [today, lateYesterday, earlyYesterday, earlier] = [
+    '2027-01-09T00:00',
+    '2027-01-08T23:59',
+    '2027-01-08T00:00',
+    '2027-01-07T23:59'
+  ].map((time) => ({ checkedAt: new Date(time).toISOString() }))
+
+  const items = insertDayHeadings(
+    [today, lateYesterday, earlyYesterday, earlier],
+    new Date('2027-01-09T00:00')
+  )
+
+  expect(items).toEqual([
+    'Today',
+    today,
+    'Yesterday',
+    lateYesterday,
+    earlyYesterday,
+    'Earlier',
+    earlier
+  ])
+})
