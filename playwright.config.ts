@@ -15,7 +15,8 @@ export default defineConfig({
   reporter: 'dot',
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testMatch: 'screenshots.ts' }
+    { name: 'screenshots', testMatch: 'screenshots.ts' },
+    { name: 'benchmark', testDir: 'benchmarks', testMatch: 'preview.ts' }
   ],
   use: {
     baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
@@ -29,11 +30,19 @@ export default defineConfig({
     {
       command: 'npm run dev:server',
       url: `http://${LISTEN_ADDRESS}/readyz`,
-      env: { LISTEN_ADDRESS },
+      // Empty values keep the sample data, whatever .env configures.
+      env: {
+        LISTEN_ADDRESS,
+        RANGE_SOURCE_URL: '',
+        BREACH_PROVIDER_URL: '',
+        BREACH_PROVIDER_API_KEY: '',
+        GOOGLE_PLAY_PACKAGE_NAME: '',
+        GOOGLE_PLAY_SERVICE_ACCOUNT_FILE: ''
+      },
       timeout: 300_000
     },
     {
-      command: `vite build --logLevel warn && vite preview --port ${PREVIEW_PORT}`,
+      command: `vite build --logLevel error && vite preview --port ${PREVIEW_PORT}`,
       port: PREVIEW_PORT,
       env: { LISTEN_ADDRESS },
       timeout: 300_000

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test'
 import { SCENARIOS } from '../dev/scenarios'
-import { openScenario } from './support/openScenario'
+import { openScenario, selectTheme } from './support/scenarios'
 
 const DEVICES = [
   {
@@ -48,8 +48,7 @@ for (const { name, width, height, fontScale, insets } of DEVICES) {
         await expect(expectedElement).toBeInViewport()
 
         for (const colorScheme of ['dark', 'light'] as const) {
-          await page.emulateMedia({ colorScheme })
-          await page.waitForTimeout(150)
+          await selectTheme(page, colorScheme)
           await page.screenshot({
             path: `out/screenshots/${name}/${colorScheme}/${scenario.id}.png`
           })

@@ -20,3 +20,11 @@ export async function openScenario(
   await page.waitForTimeout(ANIMATION_DURATION_MS)
   return expectedElement
 }
+
+export async function selectTheme(page: Page, colorScheme: 'dark' | 'light') {
+  await page.emulateMedia({ colorScheme })
+  // The first frame delivers the change, and the second shows its render.
+  for (let frameIndex = 0; frameIndex < 2; frameIndex++) {
+    await page.evaluate(() => new Promise(requestAnimationFrame))
+  }
+}
