@@ -117,8 +117,9 @@ func TestListBreachesDefaultsMissingDisplayFields(t *testing.T) {
 
 func TestListBreachesReturnsEmptyListForUnbreachedAddress(t *testing.T) {
 	for name, handler := range map[string]http.HandlerFunc{
-		"status 404":  newFixedHandler(http.StatusNotFound, ""),
-		"empty array": newFixedHandler(http.StatusOK, "[]"),
+		"status 404":           newFixedHandler(http.StatusNotFound, ""),
+		"status 404 with text": newFixedHandler(http.StatusNotFound, "Not found"),
+		"empty array":          newFixedHandler(http.StatusOK, "[]"),
 	} {
 		t.Run(name, func(t *testing.T) {
 			breaches, err := newTestClient(t, handler).ListBreaches(t.Context(), testAddress)

@@ -1,11 +1,7 @@
 package emailbreach
 
 import (
-	"context"
-	"crypto/tls"
-	"errors"
 	"fmt"
-	"net"
 	"strconv"
 	"time"
 )
@@ -29,20 +25,4 @@ func parseRetryAfter(headerValue string) time.Duration {
 		return defaultRetryAfter
 	}
 	return time.Duration(seconds) * time.Second
-}
-
-// redactHTTPError reduces a net/http error to a cause that cannot contain the
-// request URL. Unwrapping url.Error is not sufficient: its cause can quote a
-// malformed response line that echoes the URL.
-func redactHTTPError(ctx context.Context, err error) error {
-	if ctx.Err() != nil {
-		return ctx.Err()
-	}
-	if networkErr, ok := errors.AsType[*net.OpError](err); ok {
-		return networkErr
-	}
-	if certificateErr, ok := errors.AsType[*tls.CertificateVerificationError](err); ok {
-		return certificateErr
-	}
-	return errors.New("invalid base URL or API key format, or a malformed or truncated HTTP response")
 }

@@ -42,17 +42,10 @@ func TestListBreachesFailsOnErrorStatus(t *testing.T) {
 }
 
 func TestListBreachesFailsOnNotFoundPageOfWrongBaseURL(t *testing.T) {
-	for name, body := range map[string]string{
-		"HTML": "<!doctype html><p>Cannot GET /breachedaccount/" + testAddress,
-		"text": "404 page not found\n",
-		"JSON": `{"statusCode": 404, "message": "Resource not found"}`,
-	} {
-		t.Run(name, func(t *testing.T) {
-			client := newTestClient(t, newFixedHandler(http.StatusNotFound, body))
+	page := "<!doctype html><p>Cannot GET /breachedaccount/" + testAddress
+	client := newTestClient(t, newFixedHandler(http.StatusNotFound, page))
 
-			assertLookupFails(t, client, "check the base URL")
-		})
-	}
+	assertLookupFails(t, client, "check the base URL")
 }
 
 func TestListBreachesFailsOnInvalidBody(t *testing.T) {

@@ -13,6 +13,8 @@ import (
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
+
+	"leaklight/server/internal/upstream"
 )
 
 const (
@@ -82,7 +84,7 @@ func (c *appStoreClient) fetchSignedTransaction(ctx context.Context, transaction
 	// App Review buys in the sandbox, and production returns 401 for an app that
 	// has never shipped.
 	isAbsentFromProduction := isTransactionNotFound(productionResponse)
-	if !isAbsentFromProduction && productionResponse.statusCode != http.StatusUnauthorized {
+	if !isAbsentFromProduction && productionResponse.StatusCode != http.StatusUnauthorized {
 		return parseTransactionResponse(productionResponse)
 	}
 
@@ -112,34 +114,34 @@ func (c *appStoreClient) signBearerToken() (string, error) {
 	return token.SignedString(c.privateKey)
 }
 
-func isTransactionNotFound(response *storeResponse) bool {
+func isTransactionNotFound(response *upstream.Response) bool {
 	var body struct {
 		ErrorCode int `json:"errorCode"`
 	}
-	return response.statusCode == http.StatusNotFound &&
-		json.Unmarshal(response.body, &body) == nil &&
+	return response.StatusCode == http.StatusNotFound &&
+		json.Unmarshal(response.Body, &body) == nil &&
 		body.ErrorCode == transactionNotFoundErrorCode
 }
 
-func parseTransactionResponse(response *storeResponse) (string, error) {
-	if response.statusCode != http.StatusOK {
+func parseTransactionResponse(response *upstream.Response) (string, error) {
+	if response.StatusCode != http.StatusOK {
 		return "", newAppStoreStatusError(response)
 	}
 	var body struct {
 		SignedTransactionInfo string `json:"signedTransactionInfo"`
 	}
-	if err := json.Unmarshal(response.body, &body); err != nil || body.SignedTransactionInfo == "" {
+	if err := json.Unmarshal(response.Body, &body); err != nil || body.SignedTransactionInfo == "" {
 		return "", errors.New("response body is not a JSON object with signedTransactionInfo")
 	}
 	return body.SignedTransactionInfo, nil
 }
 
-func newAppStoreStatusError(response *storeResponse) error {
+func newAppStoreStatusError(response *upstream.Response) error {
 	// The App Store's Retry-After is a UNIX time in milliseconds, not a delay.
-	retryAtMs, err := strconv.ParseInt(response.header.Get("Retry-After"), 10, 64)
-	if response.statusCode == http.StatusTooManyRequests && err == nil {
+	retryAtMs, err := strconv.ParseInt(response.Header.Get("Retry-After"), 10, 64)
+	if response.StatusCode == http.StatusTooManyRequests && err == nil {
 		retryAt := time.UnixMilli(retryAtMs).UTC()
 		return fmt.Errorf("store returned status 429, retry at %s", retryAt.Format(time.RFC3339))
 	}
-	return fmt.Errorf("store returned status %d", response.statusCode)
+	return fmt.Errorf("store returned status %d", response.StatusCode)
 }

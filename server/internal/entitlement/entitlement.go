@@ -10,15 +10,15 @@ package entitlement
 
 import (
 	"errors"
-	"time"
+
+	"leaklight/server/internal/upstream"
 )
 
 // ProductID identifies the non-consumable Pro product in both stores.
 const ProductID = "pro"
 
-// verificationTimeout bounds all store requests of one verification. It is
-// below the app's 10-second timeout.
-const verificationTimeout = 8 * time.Second
+// verificationTimeout bounds all store requests of one verification.
+const verificationTimeout = upstream.Timeout
 
 // ErrInvalidToken reports a purchase token that is invalid, or that is for
 // another app or product. Any other error is a fault of the server or the store.

@@ -9,6 +9,8 @@ import (
 	"net/url"
 	"slices"
 	"strings"
+
+	"leaklight/server/internal/upstream"
 )
 
 // GooglePlayURL is the base URL of the Google Play Developer API.
@@ -124,19 +126,19 @@ func (v *GooglePlayVerifier) fetchPurchase(ctx context.Context, purchaseToken, a
 	if reason, found := findInvalidTokenReason(response); found {
 		return nil, fmt.Errorf("%w: store returned reason %q", ErrInvalidToken, reason)
 	}
-	if response.statusCode != http.StatusOK {
-		return nil, fmt.Errorf("store returned status %d", response.statusCode)
+	if response.StatusCode != http.StatusOK {
+		return nil, fmt.Errorf("store returned status %d", response.StatusCode)
 	}
 
 	var purchase productPurchase
-	if err := json.Unmarshal(response.body, &purchase); err != nil || len(purchase.ProductLineItems) == 0 {
+	if err := json.Unmarshal(response.Body, &purchase); err != nil || len(purchase.ProductLineItems) == 0 {
 		return nil, errors.New("response body is not a JSON object with productLineItem")
 	}
 	return &purchase, nil
 }
 
-func findInvalidTokenReason(response *storeResponse) (reason string, found bool) {
-	if !slices.Contains(invalidTokenStatusCodes, response.statusCode) {
+func findInvalidTokenReason(response *upstream.Response) (reason string, found bool) {
+	if !slices.Contains(invalidTokenStatusCodes, response.StatusCode) {
 		return "", false
 	}
 	var body struct {
@@ -146,7 +148,7 @@ func findInvalidTokenReason(response *storeResponse) (reason string, found bool)
 			} `json:"errors"`
 		} `json:"error"`
 	}
-	if err := json.Unmarshal(response.body, &body); err != nil {
+	if err := json.Unmarshal(response.Body, &body); err != nil {
 		return "", false
 	}
 	for _, detail := range body.Error.Errors {

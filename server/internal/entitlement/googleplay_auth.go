@@ -9,6 +9,8 @@ import (
 	"golang.org/x/oauth2"
 	"golang.org/x/oauth2/google"
 	"golang.org/x/sync/singleflight"
+
+	"leaklight/server/internal/upstream"
 )
 
 const androidPublisherScope = "https://www.googleapis.com/auth/androidpublisher"
@@ -31,7 +33,7 @@ func parseServiceAccount(keyJSON []byte) (*serviceAccount, error) {
 	if _, err := jwt.ParseRSAPrivateKeyFromPEM(config.PrivateKey); err != nil {
 		return nil, fmt.Errorf("parse private_key: %w", err)
 	}
-	ctx := context.WithValue(context.Background(), oauth2.HTTPClient, httpClient)
+	ctx := context.WithValue(context.Background(), oauth2.HTTPClient, upstream.HTTPClient)
 	return &serviceAccount{tokenSource: config.TokenSource(ctx)}, nil
 }
 
