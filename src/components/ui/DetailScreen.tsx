@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
-import type { ReactNode } from 'react'
+import { useRef, type ReactNode } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { spacing } from '../../theme/tokens'
 import { IconButton } from './IconButton'
 import { Row } from './Layout'
 import { Screen, screenScrollProps } from './Screen'
 import { Text } from './Text'
+import { useKeyboardClearance } from './useKeyboardClearance'
 
 type DetailScreenProps = { title: string; children: ReactNode }
 
@@ -16,6 +17,9 @@ export function DetailScreen({
   children
 }: DetailScreenProps): ReactNode {
   const navigation = useNavigation()
+  const scrollView = useRef<ScrollView>(null)
+  useKeyboardClearance(() => scrollView.current)
+
   return (
     <Screen>
       <Row gap="xs" style={styles.bar}>
@@ -29,7 +33,7 @@ export function DetailScreen({
           {title}
         </Text>
       </Row>
-      <ScrollView tabIndex={0} {...screenScrollProps}>
+      <ScrollView ref={scrollView} tabIndex={0} {...screenScrollProps}>
         {children}
       </ScrollView>
     </Screen>

@@ -1,9 +1,10 @@
 import { useRef, type ReactNode } from 'react'
-import { FlatList } from 'react-native'
+import { FlatList, type ScrollView } from 'react-native'
 import { useStore } from 'zustand'
 import type { BreachRecord } from '../../../api/generated'
 import { Column } from '../../../components/ui/Layout'
 import { Screen, screenScrollProps } from '../../../components/ui/Screen'
+import { useKeyboardClearance } from '../../../components/ui/useKeyboardClearance'
 import { useAppContext } from '../../../providers/AppContextProvider'
 import { CheckHeader } from '../CheckHeader'
 import { useScrollReset } from '../useScrollReset'
@@ -20,6 +21,9 @@ export function EmailCheck(): ReactNode {
     lookup.status === 'succeeded' ? lookup.result : undefined
   )
   const list = useRef<FlatList<BreachRecord>>(null)
+  useKeyboardClearance(
+    () => list.current?.getNativeScrollRef() as ScrollView | undefined
+  )
   useScrollReset(form, () =>
     list.current?.scrollToOffset({ offset: 0, animated: false })
   )

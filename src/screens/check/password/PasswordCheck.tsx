@@ -5,6 +5,7 @@ import { LookupFailureNotice } from '../../../components/LookupNotices'
 import { PasswordField } from '../../../components/PasswordField'
 import { PasswordResultCards } from '../../../components/PasswordResultCards'
 import { Screen, screenScrollProps } from '../../../components/ui/Screen'
+import { useKeyboardClearance } from '../../../components/ui/useKeyboardClearance'
 import { isPasswordTooLong } from '../../../lib/range/passwordHash'
 import { checkPassword } from '../../../operations/checkPassword'
 import { useAppContext } from '../../../providers/AppContextProvider'
@@ -21,6 +22,7 @@ export function PasswordCheck(): ReactNode {
   const { input: password, lookup } = useStore(form)
   const result = lookup.status === 'succeeded' ? lookup.result : undefined
   const scrollView = useRef<ScrollView>(null)
+  useKeyboardClearance(() => scrollView.current)
   useScrollReset(form, () =>
     scrollView.current?.scrollTo({ y: 0, animated: false })
   )

@@ -28,7 +28,7 @@ export function PrivacyScreen(): ReactNode {
         title="Email addresses"
         sent="The whole address, through our server to Have I Been Pwned. A monitored address is sent about every 12 hours."
         storedOnPhone="Only the addresses you monitor, with the names of their breaches."
-        storedOnServer="No address. Joining the waitlist only adds one to a count."
+        storedOnServer="No address. Joining the waitlist stores only the time you joined."
       />
       <DataUseCard
         icon={Receipt}
