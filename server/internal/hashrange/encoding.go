@@ -13,9 +13,9 @@ var errCorruptEncoding = errors.New("encoded range is corrupt")
 func Encode(entries []Entry) []byte {
 	const typicalCountSize = 2
 	encoded := make([]byte, 0, len(entries)*(suffixSize+typicalCountSize))
-	for _, entry := range entries {
-		encoded = append(encoded, entry.Suffix[:]...)
-		encoded = binary.AppendUvarint(encoded, uint64(entry.Count))
+	for index := range entries {
+		encoded = append(encoded, entries[index].Suffix[:]...)
+		encoded = binary.AppendUvarint(encoded, uint64(entries[index].Count))
 	}
 	return encoded
 }

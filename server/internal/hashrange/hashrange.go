@@ -55,6 +55,10 @@ func NewSuffix(hash []byte) Suffix {
 	return suffix
 }
 
+func (s *Suffix) isBefore(other *Suffix) bool {
+	return bytes.Compare(s[:], other[:]) < 0
+}
+
 // Entry is one hash of a range and its number of occurrences in breaches.
 type Entry struct {
 	Suffix Suffix

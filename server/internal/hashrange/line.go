@@ -26,19 +26,18 @@ var (
 	groupedCountPattern = regexp.MustCompile(`^\d{1,3}(,\d{3})+$`)
 )
 
-// parseLine parses HASH:COUNT, where HASH has digitCount digits: hashLength or suffixLength.
+// parseLine parses HASH:COUNT into entry. HASH has digitCount digits: hashLength or suffixLength.
 // With suffixLength, the returned prefix is 0.
-func parseLine(line []byte, digitCount int) (Prefix, Entry, error) {
-	hashDigits, countDigits, hasSeparator := bytes.Cut(line, []byte(":"))
-	if !hasSeparator || len(hashDigits) != digitCount {
-		return 0, Entry{}, describeLayoutError(line, digitCount)
+func parseLine(line []byte, digitCount int, entry *Entry) (Prefix, error) {
+	if bytes.IndexByte(line, ':') != digitCount {
+		return 0, describeLayoutError(line, digitCount)
 	}
-	prefix, suffix, err := parseHash(hashDigits)
+	prefix, err := parseHash(line[:digitCount], &entry.Suffix)
 	if err != nil {
-		return 0, Entry{}, err
+		return 0, err
 	}
-	count, err := parseCount(bytes.TrimSpace(countDigits))
-	return prefix, Entry{Suffix: suffix, Count: count}, err
+	entry.Count, err = parseCount(bytes.TrimSpace(line[digitCount+1:]))
+	return prefix, err
 }
 
 func describeLayoutError(line []byte, expectedLength int) error {
@@ -56,15 +55,17 @@ func describeLayoutError(line []byte, expectedLength int) error {
 	}
 }
 
-// parseHash left-pads digits with zeros to the length of a SHA-1 hash.
-func parseHash(digits []byte) (Prefix, Suffix, error) {
-	paddedDigits := [hashLength]byte{'0', '0', '0', '0', '0'}
-	copy(paddedDigits[hashLength-len(digits):], digits)
-	var hash [hashLength / 2]byte
-	if _, err := hex.Decode(hash[:], paddedDigits[:]); err != nil {
-		return 0, Suffix{}, errNotHexadecimal
+// parseHash decodes the last 34 digits as bytes. The digits before them are the prefix, if
+// there is one, and the first digit of the suffix.
+func parseHash(digits []byte, suffix *Suffix) (Prefix, error) {
+	leadingDigitCount := len(digits) - (suffixLength - 1)
+	leadingValue, leadingErr := strconv.ParseUint(string(digits[:leadingDigitCount]), 16, 32)
+	_, trailingErr := hex.Decode(suffix[1:], digits[leadingDigitCount:])
+	if leadingErr != nil || trailingErr != nil {
+		return 0, errNotHexadecimal
 	}
-	return NewPrefix(hash[:]), NewSuffix(hash[:]), nil
+	suffix[0] = byte(leadingValue & 0x0F)
+	return Prefix(leadingValue >> 4), nil
 }
 
 func parseCount(digits []byte) (uint32, error) {

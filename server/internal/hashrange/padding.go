@@ -1,7 +1,6 @@
 package hashrange
 
 import (
-	"bytes"
 	"encoding/binary"
 	"math/rand/v2"
 	"slices"
@@ -19,7 +18,7 @@ func AppendPadded(padded, entries []Entry) []Entry {
 	paddingCount := (paddingMultiple - len(entries)%paddingMultiple) % paddingMultiple
 	for _, leadingBytes := range generateSortedLeadingBytes(paddingCount) {
 		suffix := generateSuffix(leadingBytes)
-		for len(entries) > 0 && bytes.Compare(entries[0].Suffix[:], suffix[:]) <= 0 {
+		for len(entries) > 0 && entries[0].Suffix.isBefore(&suffix) {
 			padded, entries = append(padded, entries[0]), entries[1:]
 		}
 		padded = append(padded, Entry{Suffix: suffix})

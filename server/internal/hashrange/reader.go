@@ -64,7 +64,8 @@ func scanRanges(input io.Reader, digitCount int, handleRange func(ParsedRange) e
 		if len(line) == 0 {
 			continue
 		}
-		prefix, entry, err := parseLine(line, digitCount)
+		var entry Entry
+		prefix, err := parseLine(line, digitCount, &entry)
 		if err != nil {
 			return newLineError(lineNumber, err)
 		}
@@ -77,7 +78,7 @@ func scanRanges(input io.Reader, digitCount int, handleRange func(ParsedRange) e
 			}
 			current.Entries = current.Entries[:0]
 		}
-		if err := current.appendEntry(prefix, entry, lineNumber); err != nil {
+		if err := current.appendEntry(prefix, &entry, lineNumber); err != nil {
 			return newLineError(lineNumber, err)
 		}
 	}
@@ -93,16 +94,16 @@ func scanRanges(input io.Reader, digitCount int, handleRange func(ParsedRange) e
 	return handleRange(current)
 }
 
-func (r *ParsedRange) appendEntry(prefix Prefix, entry Entry, lineNumber int) error {
+func (r *ParsedRange) appendEntry(prefix Prefix, entry *Entry, lineNumber int) error {
 	switch entryCount := len(r.Entries); {
 	case entryCount == 0:
 		r.Prefix, r.FirstLineNumber = prefix, lineNumber
-	case prefix < r.Prefix || CompareEntries(entry, r.Entries[entryCount-1]) <= 0:
+	case prefix < r.Prefix || !r.Entries[entryCount-1].Suffix.isBefore(&entry.Suffix):
 		return ErrUnordered
 	case entryCount == maxEntryCount:
 		return errTooManyEntries
 	}
-	r.Entries = append(r.Entries, entry)
+	r.Entries = append(r.Entries, *entry)
 	return nil
 }
 

@@ -118,3 +118,15 @@ func TestScanCorpusGroupsLinesByPrefix(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, []scannedRange{{"00000", cleanText, 1, false}, {"5BAA6", firstSuffix + ":7", 4, true}}, actual)
 }
+
+func BenchmarkScanCorpus(b *testing.B) {
+	const rangeCount, entryCount = 100, 2000
+	var text []byte
+	for prefix := range hashrange.Prefix(rangeCount) {
+		text = synthetic.AppendCorpusText(text, prefix, entryCount)
+	}
+	for b.Loop() {
+		require.NoError(b, hashrange.ScanCorpus(bytes.NewReader(text), func(hashrange.ParsedRange) error { return nil }))
+	}
+	b.ReportMetric(float64(b.N*rangeCount*entryCount)/b.Elapsed().Seconds(), "hashes/s")
+}

@@ -3,6 +3,7 @@
 package synthetic
 
 import (
+	"bytes"
 	"encoding/binary"
 	"math/rand/v2"
 	"slices"
@@ -10,38 +11,43 @@ import (
 	"leaklight/server/internal/hashrange"
 )
 
-const maxCount = 50_000_000
+const (
+	maxCount        = 50_000_000
+	typicalLineSize = 40
+)
 
-// GenerateEntries returns entryCount sorted entries with uniformly random suffixes. As in the
-// public corpus, a longer range of the same prefix contains every entry of a shorter one.
+// GenerateEntries returns entryCount sorted entries with uniformly random suffixes.
 func GenerateEntries(prefix hashrange.Prefix, entryCount int) []hashrange.Entry {
 	random := rand.New(rand.NewPCG(uint64(prefix), 0))
-	entries := make([]hashrange.Entry, entryCount)
-	for index := range entries {
-		var hash [24]byte
-		for offset := 0; offset < len(hash); offset += 8 {
-			binary.LittleEndian.PutUint64(hash[offset:], random.Uint64())
-		}
-		// The counts follow a Pareto distribution: most have one digit, and a few have many.
-		count := uint32(min(1.5/(1-random.Float64()), maxCount))
-		entries[index] = hashrange.Entry{Suffix: hashrange.NewSuffix(hash[:]), Count: count}
+	// Sorting the first 60 bits as integers keeps the generator faster than the importer.
+	sortKeys := make([]uint64, entryCount)
+	for index := range sortKeys {
+		sortKeys[index] = random.Uint64N(1 << 60)
 	}
-	slices.SortFunc(entries, hashrange.CompareEntries)
+	slices.Sort(sortKeys)
+
+	entries := make([]hashrange.Entry, entryCount)
+	for index, sortKey := range sortKeys {
+		entry := &entries[index]
+		binary.BigEndian.PutUint64(entry.Suffix[0:], sortKey)
+		binary.BigEndian.PutUint64(entry.Suffix[8:], random.Uint64())
+		binary.BigEndian.PutUint16(entry.Suffix[16:], uint16(random.Uint32()))
+		// The counts follow a Pareto distribution: most have one digit, and a few have many.
+		entry.Count = uint32(min(1.5/(1-random.Float64()), maxCount))
+	}
 	return entries
 }
 
 // GenerateRangeText returns the entries of GenerateEntries as SUFFIX:COUNT lines.
 func GenerateRangeText(prefix hashrange.Prefix, entryCount int) []byte {
-	return hashrange.AppendText(nil, GenerateEntries(prefix, entryCount))
+	return hashrange.AppendText(make([]byte, 0, entryCount*typicalLineSize), GenerateEntries(prefix, entryCount))
 }
 
 // AppendCorpusText appends the entries of GenerateEntries as the HASH:COUNT lines of a single file.
 func AppendCorpusText(text []byte, prefix hashrange.Prefix, entryCount int) []byte {
 	prefixDigits := prefix.Hex()
-	for _, entry := range GenerateEntries(prefix, entryCount) {
-		text = append(text, prefixDigits...)
-		text = hashrange.AppendText(text, []hashrange.Entry{entry})
-		text = append(text, "\r\n"...)
+	for line := range bytes.Lines(GenerateRangeText(prefix, entryCount)) {
+		text = append(append(text, prefixDigits...), line...)
 	}
-	return text
+	return append(text, "\r\n"...)
 }
