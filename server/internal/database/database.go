@@ -16,8 +16,9 @@ import (
 )
 
 const (
-	// maxConnectionCount bounds the connection pool of one process.
-	maxConnectionCount = 16
+	// maxConnectionCount bounds the connection pool of one process. On 4 cores, a pool of 16
+	// serves fewer requests.
+	maxConnectionCount = 8
 
 	connectTimeout        = 5 * time.Second
 	maxConnectionIdleTime = 5 * time.Minute

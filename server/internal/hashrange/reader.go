@@ -10,8 +10,9 @@ import (
 
 const (
 	// maxEntryCount bounds the memory of one range. It is about 50 times today's range size.
-	maxEntryCount  = 100_000
-	readBufferSize = 64 << 10
+	maxEntryCount        = 100_000
+	initialEntryCapacity = 2500
+	readBufferSize       = 64 << 10
 )
 
 var (
@@ -56,7 +57,7 @@ func ScanCorpus(input io.Reader, handleRange func(ParsedRange) error) error {
 func scanRanges(input io.Reader, digitCount int, handleRange func(ParsedRange) error) error {
 	scanner := bufio.NewScanner(input)
 	scanner.Buffer(make([]byte, readBufferSize), readBufferSize)
-	var current ParsedRange
+	current := ParsedRange{Entries: make([]Entry, 0, initialEntryCapacity)}
 	lineNumber := 1
 	for ; scanner.Scan(); lineNumber++ {
 		// Some downloads have a byte order mark before each range, not only at the start.

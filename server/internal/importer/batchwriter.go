@@ -10,9 +10,9 @@ import (
 	"leaklight/server/internal/corpus"
 )
 
-// These limits bound the memory of an import: a full batch is about 2 MB.
+// These limits bound the memory of an import: a full batch is about 500 KB.
 const (
-	maxBatchHashCount   = 100_000
+	maxBatchHashCount   = 25_000
 	maxBatchRangeCount  = 1000
 	maxConcurrentWrites = 3
 )
