@@ -11,12 +11,11 @@ import (
 	"golang.org/x/sync/singleflight"
 
 	"leaklight/server/internal/hashrange"
+	"leaklight/server/internal/upstream"
 )
 
 const (
-	maxRangeAge = 7 * 24 * time.Hour
-	// fetchTimeout is shorter than the app's 10-second request timeout.
-	fetchTimeout               = 8 * time.Second
+	maxRangeAge                = 7 * 24 * time.Hour
 	maxConcurrentRevalidations = 8
 )
 
@@ -64,7 +63,7 @@ func (s *Service) WaitForRevalidations() {
 }
 
 func (s *Service) fetchMissingRange(ctx context.Context, prefix hashrange.Prefix) (Range, error) {
-	ctx, cancel := context.WithTimeout(ctx, fetchTimeout)
+	ctx, cancel := context.WithTimeout(ctx, upstream.Timeout)
 	defer cancel()
 	// A fetch that ended after the caller's read may have stored the range.
 	if stored, err := s.store.GetRange(ctx, prefix); !errors.Is(err, ErrRangeNotFound) {
@@ -98,7 +97,7 @@ func (s *Service) startRevalidation(ctx context.Context, stale Range) {
 }
 
 func (s *Service) revalidateRange(ctx context.Context, stale Range) error {
-	ctx, cancel := context.WithTimeout(ctx, fetchTimeout)
+	ctx, cancel := context.WithTimeout(ctx, upstream.Timeout)
 	defer cancel()
 	fetched, err := s.source.FetchRange(ctx, stale.Prefix, stale.SourceETag)
 	if errors.Is(err, errNotModified) {

@@ -77,6 +77,10 @@ var sourceFailures = map[string]http.HandlerFunc{
 		writer.Header().Set("Content-Length", "100000")
 		respondWithRange(99)(writer, request)
 	},
+	"malformed redirect that echoes the path": func(writer http.ResponseWriter, request *http.Request) {
+		writer.Header().Set("Location", "%"+request.URL.Path)
+		writer.WriteHeader(http.StatusFound)
+	},
 	"closed connection": func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) },
 }
 
