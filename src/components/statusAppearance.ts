@@ -8,7 +8,7 @@ import {
 } from '../lib/strength/strengthScore'
 import type { ColorName } from '../theme/tokens'
 
-export type StatusAppearance = { icon: LucideIcon; color: ColorName }
+type StatusAppearance = { icon: LucideIcon; color: ColorName }
 
 export const STATUS_APPEARANCES: Record<CheckStatus, StatusAppearance> = {
   safe: { icon: ShieldCheck, color: 'primary' },

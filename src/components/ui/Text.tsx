@@ -7,7 +7,7 @@ import {
 import { MAX_FONT_SCALE, typography, type ColorName } from '../../theme/tokens'
 import { useColors } from '../../theme/useColors'
 
-export type TextVariant = keyof typeof typography
+type TextVariant = keyof typeof typography
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant

@@ -5,7 +5,7 @@ import { applyTimeOfDay, getTimeOfDay } from './timeOfDay'
 export const REMINDER_TIME_OF_DAY = '10:00'
 
 /** `quietStart` is inclusive and `quietEnd` is exclusive; both are "HH:mm". */
-export type QuietHours = {
+type QuietHours = {
   quietEnabled: boolean
   quietStart: string
   quietEnd: string

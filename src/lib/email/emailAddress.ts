@@ -4,7 +4,7 @@ import { zEmailAddress } from '../../api/generated/zod.gen'
 const FORMAT_CHARACTER_PATTERN = /\p{Cf}/gu
 const NON_ASCII_PATTERN = /[^\s!-~]/
 
-export type ParsedEmailAddress =
+type ParsedEmailAddress =
   | { isValid: true; address: string }
   | { isValid: false; message: string }
 

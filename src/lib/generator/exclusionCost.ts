@@ -4,7 +4,7 @@ import { getLengthRange, type GeneratorSettings } from './presets'
 
 const SUFFICIENT_ENTROPY_BITS = 64
 
-export type LengthCompensation = { length: number; entropyBits: number }
+type LengthCompensation = { length: number; entropyBits: number }
 
 function computeBitsWith(
   settings: GeneratorSettings,

@@ -23,3 +23,19 @@ test('inserts one heading before each group of local days', () => {
     earlier
   ])
 })
+
+test.each([
+  ['2027-01-09T12:00', 'Today'],
+  ['2027-01-08T12:00', 'Yesterday'],
+  ['2027-01-01T12:00', 'Earlier']
+])(
+  'gives a single entry of %s only the heading %s',
+  (time, expectedHeading) => {
+    const entry = { checkedAt: new Date(time).toISOString() }
+
+    expect(insertDayHeadings([entry], new Date('2027-01-09T00:00'))).toEqual([
+      expectedHeading,
+      entry
+    ])
+  }
+)

@@ -24,27 +24,29 @@ export function filterEntries(
     : entries.filter(({ status }) => status === filter)
 }
 
+function countEntriesSince(
+  entries: readonly HistoryEntry[],
+  time: Date
+): number {
+  // UTC timestamps sort as text, which avoids one Date for each entry.
+  const timestamp = time.toISOString()
+  const olderIndex = entries.findIndex(({ checkedAt }) => checkedAt < timestamp)
+  return olderIndex === -1 ? entries.length : olderIndex
+}
+
 /** `entries` must be sorted newest first. */
 export function insertDayHeadings(
   entries: readonly HistoryEntry[],
   startOfToday: Date
 ): (DayHeading | HistoryEntry)[] {
-  // UTC timestamps sort as text, which avoids one Date for each entry.
-  const todayTimestamp = startOfToday.toISOString()
-  const yesterdayTimestamp = addDays(startOfToday, -1).toISOString()
+  const yesterdayIndex = countEntriesSince(entries, startOfToday)
+  const earlierIndex = countEntriesSince(entries, addDays(startOfToday, -1))
 
-  function getHeading({ checkedAt }: HistoryEntry): DayHeading {
-    if (checkedAt >= todayTimestamp) return 'Today'
-    return checkedAt >= yesterdayTimestamp ? 'Yesterday' : 'Earlier'
-  }
-
-  const items: (DayHeading | HistoryEntry)[] = []
-  let previousHeading: DayHeading | undefined
-  for (const entry of entries) {
-    const heading = getHeading(entry)
-    if (heading !== previousHeading) items.push(heading)
-    items.push(entry)
-    previousHeading = heading
-  }
+  // Inserting from the end keeps the lower indexes valid.
+  const items: (DayHeading | HistoryEntry)[] = entries.slice()
+  if (earlierIndex < entries.length) items.splice(earlierIndex, 0, 'Earlier')
+  if (yesterdayIndex < earlierIndex)
+    items.splice(yesterdayIndex, 0, 'Yesterday')
+  if (yesterdayIndex > 0) items.unshift('Today')
   return items
 }

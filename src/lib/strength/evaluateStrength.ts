@@ -2,9 +2,9 @@ import { analyzePassword } from './analyzePassword'
 import { listApplicableRules } from './strengthRules'
 import { computeStrengthScore } from './strengthScore'
 
-export type StrengthCheck = { label: string; passed: boolean }
+type StrengthCheck = { label: string; passed: boolean }
 
-export type StrengthResult = {
+type StrengthResult = {
   score: number
   /** Failed checks come first. */
   checks: StrengthCheck[]

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand'
 
-export type Lookup<Result> =
+type Lookup<Result> =
   | { status: 'idle' }
   | { status: 'invalid'; message: string }
   | { status: 'pending' }

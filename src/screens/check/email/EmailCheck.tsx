@@ -35,6 +35,8 @@ export function EmailCheck(): ReactNode {
         {...screenScrollProps}
         // Clipping would detach the header's text field on Android.
         removeClippedSubviews={false}
+        windowSize={7}
+        maxToRenderPerBatch={3}
         data={result?.breaches}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (
