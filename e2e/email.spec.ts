@@ -17,6 +17,31 @@ for (const [address, expectedText] of [
   })
 }
 
+test('renders only nearby rows at the end of 1,000 breaches', async ({
+  page
+}) => {
+  test.slow()
+  const breaches = Array.from({ length: 1000 }, (_, index) => ({
+    name: `Site${index}`,
+    title: `Site ${index}`,
+    breachDate: '2020-01-01',
+    dataClasses: []
+  }))
+  await page.route('/email/breaches', (route) =>
+    route.fulfill({ json: breaches })
+  )
+  await page.goto('/')
+  await submitEmail(page, 'name@example.com')
+  await getHeading(page, 'Found in 1,000 breaches').hover()
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 600)
+    expect(await page.getByText('Site 999').count()).toBe(1)
+  }).toPass({ intervals: [50] })
+
+  expect(await page.getByTestId('breach-card').count()).toBeLessThan(100)
+})
+
 test('sends the waitlist signup to the server', async ({ page }) => {
   await page.goto('/')
   await submitEmail(page, 'name@example.com')

@@ -36,7 +36,7 @@ export function DeletableRow({
   const collapseProgress = useSharedValue(0)
   const collapseStyle = useAnimatedStyle(() => ({
     opacity: 1 - collapseProgress.get(),
-    marginBottom: -collapseProgress.get() * (rowHeight.get() + spacing.md)
+    marginBottom: -collapseProgress.get() * rowHeight.get()
   }))
 
   function collapseAndDelete(): void {

@@ -1,14 +1,14 @@
 import ListFilter from 'lucide-react-native/icons/list-filter'
 import Lock from 'lucide-react-native/icons/lock'
 import { useMemo, useState, type ReactNode } from 'react'
-import { FlatList, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Button } from '../../components/ui/Button'
 import { Card } from '../../components/ui/Card'
 import { FeatureRow } from '../../components/ui/FeatureRow'
 import { Column } from '../../components/ui/Layout'
 import { ListCard } from '../../components/ui/ListCard'
 import { ListRow } from '../../components/ui/ListRow'
-import { Screen, screenScrollProps } from '../../components/ui/Screen'
+import { ListScreen } from '../../components/ui/ListScreen'
 import { ScreenTitle } from '../../components/ui/ScreenTitle'
 import { SectionLabel } from '../../components/ui/SectionLabel'
 import {
@@ -61,68 +61,64 @@ export function HistoryList({
   const hiddenCount = entries.length - visibleEntries.length
 
   return (
-    <Screen>
-      <FlatList
-        {...screenScrollProps}
-        windowSize={5}
-        data={items}
-        keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-        renderItem={({ item }) =>
-          typeof item === 'string' ? (
-            <SectionLabel>{item}</SectionLabel>
-          ) : (
-            <HistoryRow entry={item} today={today} showsScore={isPro} />
-          )
-        }
-        ListHeaderComponent={
-          <Column gap="md">
-            <ScreenTitle
-              title="History"
-              accessory={
-                <Button
-                  variant="text"
-                  color="danger"
-                  label="Clear all"
-                  onPress={onClearAll}
-                  style={styles.clearButton}
-                />
-              }
-            />
-            <HistorySummaryCard entries={entries} />
-            <SegmentedControl
-              label="Filter"
-              segments={FILTER_SEGMENTS}
-              selectedValue={filter}
-              onSelect={setFilter}
-            />
-          </Column>
-        }
-        ListEmptyComponent={
-          <Card>
-            <FeatureRow
-              icon={ListFilter}
-              title={`No ${filter} results`}
-              description={
-                hiddenCount > 0
-                  ? `The filter covers your latest ${visibleEntries.length} checks.`
-                  : 'Choose All to see your other checks.'
-              }
-            />
-          </Card>
-        }
-        ListFooterComponent={
-          hiddenCount > 0 ? (
-            <ListCard>
-              <ListRow
-                icon={Lock}
-                label={`See ${formatQuantity(hiddenCount, 'more check')} with Pro`}
-                onPress={() => upgradeSheet.openSheet('history')}
+    <ListScreen
+      data={items}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+      renderItem={(item) =>
+        typeof item === 'string' ? (
+          <SectionLabel>{item}</SectionLabel>
+        ) : (
+          <HistoryRow entry={item} today={today} showsScore={isPro} />
+        )
+      }
+      ListHeaderComponent={
+        <Column gap="md">
+          <ScreenTitle
+            title="History"
+            accessory={
+              <Button
+                variant="text"
+                color="danger"
+                label="Clear all"
+                onPress={onClearAll}
+                style={styles.clearButton}
               />
-            </ListCard>
-          ) : null
-        }
-      />
-    </Screen>
+            }
+          />
+          <HistorySummaryCard entries={entries} />
+          <SegmentedControl
+            label="Filter"
+            segments={FILTER_SEGMENTS}
+            selectedValue={filter}
+            onSelect={setFilter}
+          />
+        </Column>
+      }
+      ListEmptyComponent={
+        <Card>
+          <FeatureRow
+            icon={ListFilter}
+            title={`No ${filter} results`}
+            description={
+              hiddenCount > 0
+                ? `The filter covers your latest ${visibleEntries.length} checks.`
+                : 'Choose All to see your other checks.'
+            }
+          />
+        </Card>
+      }
+      ListFooterComponent={
+        hiddenCount > 0 ? (
+          <ListCard>
+            <ListRow
+              icon={Lock}
+              label={`See ${formatQuantity(hiddenCount, 'more check')} with Pro`}
+              onPress={() => upgradeSheet.openSheet('history')}
+            />
+          </ListCard>
+        ) : null
+      }
+    />
   )
 }
 

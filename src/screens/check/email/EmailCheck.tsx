@@ -1,9 +1,9 @@
 import { useRef, type ReactNode } from 'react'
-import { FlatList, type ScrollView } from 'react-native'
+import type { FlatList, ScrollView } from 'react-native'
 import { useStore } from 'zustand'
 import type { BreachRecord } from '../../../api/generated'
 import { Column } from '../../../components/ui/Layout'
-import { Screen, screenScrollProps } from '../../../components/ui/Screen'
+import { ListScreen } from '../../../components/ui/ListScreen'
 import { useKeyboardClearance } from '../../../components/ui/useKeyboardClearance'
 import { useAppContext } from '../../../providers/AppContextProvider'
 import { CheckHeader } from '../CheckHeader'
@@ -29,32 +29,25 @@ export function EmailCheck(): ReactNode {
   )
 
   return (
-    <Screen>
-      <FlatList
-        ref={list}
-        {...screenScrollProps}
-        // Clipping would detach the header's text field on Android.
-        removeClippedSubviews={false}
-        windowSize={7}
-        maxToRenderPerBatch={3}
-        data={result?.breaches}
-        keyExtractor={({ name }) => name}
-        renderItem={({ item }) => (
-          <BreachCard
-            breach={item}
-            isNew={result?.newBreachNames.includes(item.name) ?? false}
-          />
-        )}
-        ListHeaderComponent={
-          <Column gap="md">
-            <CheckHeader />
-            <EmailForm />
-            {result ? <EmailResultCard result={result} /> : <EmailIntroCard />}
-            <DataCredit />
-          </Column>
-        }
-        ListFooterComponent={ComingSoonCard}
-      />
-    </Screen>
+    <ListScreen
+      ref={list}
+      data={result?.breaches}
+      keyExtractor={({ name }) => name}
+      renderItem={(item) => (
+        <BreachCard
+          breach={item}
+          isNew={result?.newBreachNames.includes(item.name) ?? false}
+        />
+      )}
+      ListHeaderComponent={
+        <Column gap="md">
+          <CheckHeader />
+          <EmailForm />
+          {result ? <EmailResultCard result={result} /> : <EmailIntroCard />}
+          <DataCredit />
+        </Column>
+      }
+      ListFooterComponent={ComingSoonCard}
+    />
   )
 }
