@@ -39,6 +39,7 @@ body,
   html {
     display: grid;
     place-items: center;
+    overflow: hidden;
     background: light-dark(#d9e1e7, #05090d);
   }
 
