@@ -19,7 +19,7 @@ export function PrivacyScreen(): ReactNode {
       <DataUseCard
         icon={KeyRound}
         title="Passwords"
-        sent="The first 5 characters of the fingerprint."
+        sent="The first 5 characters of the fingerprint. Our server may use them to fetch that part of the list from its publisher."
         storedOnPhone="The whole fingerprint, result, score and date. A weak password can be guessed from its fingerprint, so history is left out of backups."
         storedOnServer="Nothing about you. It keeps a copy of the public list of leaks."
       />
