@@ -4,10 +4,11 @@ package config
 import (
 	"errors"
 	"fmt"
-	"net/url"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
+
+	"leaklight/server/internal/upstream"
 )
 
 var errInvalidRequestRate = errors.New("BREACH_PROVIDER_REQUESTS_PER_MINUTE must be an integer of at least 1")
@@ -76,11 +77,7 @@ func (p BreachProvider) validate() error {
 }
 
 func validateBaseURL(variableName, value string) error {
-	if value == "" {
-		return nil
-	}
-	parsed, err := url.Parse(value)
-	if err != nil || parsed.Host == "" || (parsed.Scheme != "https" && parsed.Scheme != "http") {
+	if value != "" && !upstream.IsHTTPURL(value) {
 		return fmt.Errorf("%s must be a URL that starts with https:// or http://, got %q", variableName, value)
 	}
 	return nil

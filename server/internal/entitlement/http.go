@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"net/http"
-	"net/url"
 	"strings"
 
 	"leaklight/server/internal/upstream"
@@ -14,8 +13,7 @@ const maxBodyBytes = 1 << 20
 
 // normalizeBaseURL validates baseURL and removes its trailing slashes.
 func normalizeBaseURL(baseURL string) (string, error) {
-	parsedURL, err := url.Parse(baseURL)
-	if err != nil || parsedURL.Host == "" || (parsedURL.Scheme != "https" && parsedURL.Scheme != "http") {
+	if !upstream.IsHTTPURL(baseURL) {
 		return "", fmt.Errorf("expected an absolute HTTP or HTTPS URL, got %q", baseURL)
 	}
 	return strings.TrimRight(baseURL, "/"), nil
