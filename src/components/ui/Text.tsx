@@ -12,7 +12,7 @@ type TextVariant = keyof typeof typography
 type TextProps = NativeTextProps & {
   variant?: TextVariant
   color?: ColorName
-  align?: 'center' | 'right'
+  align?: 'center'
 }
 
 // Display sizes grow less than body text, as they do in both systems, so that

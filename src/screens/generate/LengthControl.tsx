@@ -91,9 +91,7 @@ function LengthRow({
         <Text variant="caption" color="textSecondary">
           Length
         </Text>
-        <Text testID="password-length" variant="heading">
-          {length}
-        </Text>
+        <Text variant="heading">{length}</Text>
       </Column>
       {children}
     </AdaptiveRow>
